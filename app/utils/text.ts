@@ -1,0 +1,34 @@
+/** Maximum lengths in code points. The backend enforces the same values. */
+export const TEXT_LIMITS = { note: 2000, title: 120, description: 2000, outcome: 200 } as const;
+
+const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+
+// PostgreSQL rejects U+0000, serde_json rejects lone surrogates, and iOS dictation leaves U+FFFC.
+// With the `u` flag the surrogate range does not match the halves of a valid pair.
+const UNSUPPORTED_CHARACTERS =
+  /[\u0000-\u0008\u000E-\u001F\u007F-\u009F\uD800-\uDFFF\uFEFF\uFFFC]/gu;
+
+const INVISIBLE_TEXT = /^[\s\u200B-\u200F\u2060]*$/;
+
+/** Normalizes line breaks, removes unsupported characters and trims. Invisible text becomes empty. */
+export function cleanText(text: string): string {
+  const cleaned = text.replace(LINE_BREAKS, '\n').replace(UNSUPPORTED_CHARACTERS, '').trim();
+  return INVISIBLE_TEXT.test(cleaned) ? '' : cleaned;
+}
+
+/** Like `cleanText`, and collapses each run of whitespace to one space. */
+export function cleanSingleLine(text: string): string {
+  return cleanText(text).replace(/\s+/g, ' ');
+}
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Shortens `text` to at most `maxLength` code points, including the ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = Array.from(text);
+  if (codePoints.length <= maxLength) return text;
+  const prefix = codePoints.slice(0, maxLength - 1).join('');
+  return `${prefix.trimEnd()}…`;
+}
