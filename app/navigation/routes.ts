@@ -1,0 +1,42 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { Schemas } from '@/api/types';
+
+export type FacilityTabParams = {
+  Home: undefined;
+  Units: { isSearchFocused?: boolean } | undefined;
+  Tasks: undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParams = {
+  SignIn: undefined;
+  FacilityPicker: undefined;
+  AccountSettings: undefined;
+  SyncStatus: undefined;
+  FacilityTabs: NavigatorScreenParams<FacilityTabParams> | undefined;
+  StartWalk: undefined;
+  WalkRunner: { unitId?: string; filter?: 'hasIssue' | 'unchecked' } | undefined;
+  WalkSummary: { startsNewWalk?: boolean } | undefined;
+  UnitDetail: { unitId: string };
+  NoteEditor: { owner: Schemas['Owner']; ownerLabel: string };
+  Camera: { owner: Schemas['Owner']; ownerLabel: string };
+  TaskForm: { unitId?: string; title?: string; description?: string } | undefined;
+  TaskDetail: { taskId: string };
+  Overlocks: undefined;
+  CompletedWalk: { walkId: string; unitId?: string };
+  Report: { walkId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = StackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}

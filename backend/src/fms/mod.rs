@@ -1,0 +1,1 @@
+//! Connectors for the facility management systems.

@@ -1,0 +1,9 @@
+//! Delivers queued report mail.
+
+use tokio_util::sync::CancellationToken;
+
+use crate::state::AppState;
+
+pub fn spawn_jobs(_state: &AppState, _shutdown: &CancellationToken) -> anyhow::Result<()> {
+    Ok(())
+}

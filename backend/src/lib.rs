@@ -1,0 +1,12 @@
+//! The HTTP API and background jobs of Latchwalk.
+
+pub mod clock;
+pub mod config;
+pub mod error;
+pub mod fms;
+pub mod jobs;
+pub mod middleware;
+pub mod models;
+pub mod routes;
+pub mod services;
+pub mod state;

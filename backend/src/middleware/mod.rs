@@ -1,0 +1,4 @@
+//! Extractors and layers that every route shares.
+
+mod authentication;
+pub mod extract;

@@ -1,0 +1,35 @@
+//! The response of `GET /facilities/{facilityId}/changes`.
+
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::{
+    ChecklistTemplate, DelinquencyAction, Facility, Note, Photo, ReportSend, ReportSetting, Task,
+    UnitCheck, Walk,
+};
+
+#[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ChangesPage {
+    /// The current facility and the user's permissions there, on every page.
+    pub facility: Facility,
+    /// Whether the request's cursor was issued under other permissions.
+    pub permissions_changed: bool,
+    /// Replaces all cached templates; null when they are unchanged.
+    pub checklist_templates: Option<Vec<ChecklistTemplate>>,
+    /// Null when it is unchanged, unset or not permitted.
+    pub report_setting: Option<ReportSetting>,
+    pub walks: Vec<Walk>,
+    pub unit_checks: Vec<UnitCheck>,
+    pub notes: Vec<Note>,
+    pub photos: Vec<Photo>,
+    pub deleted_photo_ids: Vec<Uuid>,
+    pub tasks: Vec<Task>,
+    pub delinquency_actions: Vec<DelinquencyAction>,
+    pub report_sends: Vec<ReportSend>,
+    /// Opaque; the `cursor` of the next request.
+    pub cursor: String,
+    /// Set on the last page only.
+    pub facility_version: Option<i64>,
+}

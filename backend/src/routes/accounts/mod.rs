@@ -1,0 +1,9 @@
+//! Sign-in, facilities, units and live updates.
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+}

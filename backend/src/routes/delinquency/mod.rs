@@ -1,0 +1,9 @@
+//! Overlocks and follow-ups.
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+}

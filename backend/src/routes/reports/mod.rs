@@ -1,0 +1,9 @@
+//! Walk history, audit trails and reports.
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+}

@@ -1,0 +1,3 @@
+//! Single sign-on and sessions.
+
+pub mod sessions;

@@ -1,0 +1,1 @@
+//! Overlocks and follow-ups, confirmed by the FMS.

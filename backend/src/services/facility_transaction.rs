@@ -1,0 +1,58 @@
+//! The transaction in which every write to a facility runs.
+
+use sqlx::{PgConnection, PgPool, Postgres, Transaction};
+use uuid::Uuid;
+
+/// The `NOTIFY` channel whose payloads are `FacilityVersionEvent` JSON.
+pub const VERSION_CHANNEL: &str = "facility_version";
+
+/// Holds the lock on a facility's version row, which serializes the facility's writes.
+///
+/// A canceled `begin` can leave its connection inside a transaction, so a handler runs this in a
+/// task of `AppState::task_tracker`.
+pub struct FacilityTransaction {
+    transaction: Transaction<'static, Postgres>,
+    pub facility_id: Uuid,
+    /// The version with which this transaction stamps its rows.
+    pub version: i64,
+}
+
+impl FacilityTransaction {
+    pub async fn begin(pool: &PgPool, facility_id: Uuid) -> sqlx::Result<Self> {
+        let mut transaction = pool.begin().await?;
+        let version = sqlx::query_scalar!(
+            "UPDATE facility_versions
+             SET version = version + 1
+             WHERE facility_id = $1
+             RETURNING version",
+            facility_id,
+        )
+        .fetch_one(&mut *transaction)
+        .await?;
+        Ok(Self {
+            transaction,
+            facility_id,
+            version,
+        })
+    }
+
+    pub fn connection(&mut self) -> &mut PgConnection {
+        &mut self.transaction
+    }
+
+    /// Commits, and announces the new version to every backend instance.
+    pub async fn commit(mut self) -> sqlx::Result<()> {
+        let event = serde_json::json!(crate::models::FacilityVersionEvent {
+            facility_id: self.facility_id,
+            version: self.version
+        });
+        sqlx::query!(
+            "SELECT pg_notify($1, $2)",
+            VERSION_CHANNEL,
+            event.to_string()
+        )
+        .execute(self.connection())
+        .await?;
+        self.transaction.commit().await
+    }
+}

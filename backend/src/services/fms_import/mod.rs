@@ -1,0 +1,1 @@
+//! Stores what a poll read from the FMS.

@@ -1,0 +1,1 @@
+//! Completed walks and their audit trails.

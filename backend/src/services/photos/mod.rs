@@ -1,0 +1,3 @@
+//! Photo files.
+
+pub const IMAGE_PERMIT_COUNT: usize = 2;

@@ -1,0 +1,1 @@
+//! Applies outbox items.

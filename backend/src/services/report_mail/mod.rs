@@ -1,0 +1,1 @@
+//! Report settings and the mail queue.

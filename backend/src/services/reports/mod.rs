@@ -1,0 +1,1 @@
+//! The report of a completed walk, as JSON, HTML and CSV.

@@ -1,0 +1,7 @@
+//! Tests of the running application, each on its own database.
+
+mod accounts;
+mod fms;
+mod reports;
+mod support;
+mod sync;

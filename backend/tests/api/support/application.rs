@@ -1,0 +1,87 @@
+use std::sync::Arc;
+
+use latchwalk_server::config::{Config, Organization};
+use latchwalk_server::routes;
+use latchwalk_server::state::AppState;
+use reqwest::{Method, RequestBuilder, StatusCode};
+use serde_json::Value;
+use sqlx::PgPool;
+use tempfile::TempDir;
+use tokio::net::TcpListener;
+
+use super::{FakeClock, TestUser};
+
+pub const ORG_ID: &str = "summit";
+
+/// The real router on a loopback port. Jobs do not run; a test calls their step functions.
+pub struct TestApp {
+    pub state: AppState,
+    pub clock: Arc<FakeClock>,
+    pub base_url: String,
+    _media_directory: TempDir,
+}
+
+pub struct JsonResponse {
+    pub status: StatusCode,
+    pub body: Value,
+}
+
+impl TestApp {
+    pub async fn start(pool: PgPool) -> Self {
+        Self::start_with_config(pool, |_| {}).await
+    }
+
+    pub async fn start_with_config(pool: PgPool, edit_config: impl FnOnce(&mut Config)) -> Self {
+        let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
+        let listen_address = listener.local_addr().unwrap();
+        let base_url = format!("http://{listen_address}");
+        let media_directory = TempDir::new().unwrap();
+        let mut config = Config {
+            listen_address,
+            public_url: base_url.parse().unwrap(),
+            media_directory: media_directory.path().into(),
+            session_secret: "s".repeat(64).into(),
+            smtp_url: "smtp://127.0.0.1:1".into(),
+            mail_from: "reports@example.com".parse().unwrap(),
+            organizations: vec![Organization {
+                id: ORG_ID.into(),
+                name: "Summit Storage".into(),
+                fms_connections: vec![],
+                checklist_templates: vec![],
+            }],
+        };
+        edit_config(&mut config);
+        let clock = Arc::new(FakeClock::new());
+        let state = AppState::new(pool, config, clock.clone()).unwrap();
+        tokio::spawn(axum::serve(listener, routes::build_router(state.clone())).into_future());
+        Self {
+            state,
+            clock,
+            base_url,
+            _media_directory: media_directory,
+        }
+    }
+
+    pub fn build_request(&self, user: &TestUser, method: Method, path: &str) -> RequestBuilder {
+        self.state
+            .http_client
+            .request(method, format!("{}{path}", self.base_url))
+            .bearer_auth(&user.token)
+    }
+
+    pub async fn get_json(&self, user: &TestUser, path: &str) -> JsonResponse {
+        send_request(self.build_request(user, Method::GET, path)).await
+    }
+
+    pub async fn post_json(&self, user: &TestUser, path: &str, body: &Value) -> JsonResponse {
+        send_request(self.build_request(user, Method::POST, path).json(body)).await
+    }
+}
+
+pub async fn send_request(request: RequestBuilder) -> JsonResponse {
+    let response = request.send().await.unwrap();
+    JsonResponse {
+        status: response.status(),
+        body: response.json().await.unwrap(),
+    }
+}

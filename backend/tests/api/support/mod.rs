@@ -1,0 +1,9 @@
+//! The application under test, and builders for its rows.
+
+mod application;
+mod builders;
+mod clock;
+
+pub use application::*;
+pub use builders::*;
+pub use clock::*;
