@@ -1,5 +1,5 @@
 import type { ComponentType, Ref } from 'react';
-import type { ImageURISource } from 'react-native';
+import type { ImageSourcePropType } from 'react-native';
 
 export type Unsubscribe = () => void;
 
@@ -120,11 +120,16 @@ export interface JpegOptions {
   quality: number;
 }
 
+export interface ImageRequest {
+  uri: string;
+  headers: Record<string, string>;
+}
+
 export interface ImageService {
   /** Writes an upright temporary JPEG without metadata. Rejects if `uri` cannot be decoded. */
   convertToJpeg(uri: string, options: JpegOptions): Promise<ImageFile>;
-  /** Returns an `Image` source that requests `url` with `token` as its bearer header. */
-  getAuthorizedSource(url: string, token: string): ImageURISource;
+  /** Returns an `Image` source that sends the headers of `request`. */
+  getAuthorizedSource(request: ImageRequest): ImageSourcePropType;
 }
 
 export interface CameraHandle {

@@ -1,3 +1,5 @@
+import { formatNumber } from './plural';
+
 /** Maximum lengths in code points. The backend enforces the same values. */
 export const TEXT_LIMITS = { note: 2000, title: 120, description: 2000, outcome: 200 } as const;
 
@@ -31,4 +33,11 @@ export function truncateText(text: string, maxLength: number): string {
   if (codePoints.length <= maxLength) return text;
   const prefix = codePoints.slice(0, maxLength - 1).join('');
   return `${prefix.trimEnd()}…`;
+}
+
+/** Returns the message for a cleaned `text` that exceeds `maxLength` code points. */
+export function getLengthError(text: string, maxLength: number): string | undefined {
+  const excessLength = countCodePoints(text) - maxLength;
+  if (excessLength <= 0) return undefined;
+  return `The limit is ${formatNumber(maxLength)} characters. Remove ${formatNumber(excessLength)}.`;
 }

@@ -60,6 +60,6 @@ export function createFakeImages(files: FakeFiles): ImageService {
       const { width, height } = decode(content);
       return { uri: files.writeTemporaryFile(content), width, height };
     },
-    getAuthorizedSource: (uri, token) => ({ uri, headers: { Authorization: `Bearer ${token}` } }),
+    getAuthorizedSource: (request) => request,
   };
 }

@@ -1,0 +1,40 @@
+import { type ReactElement, useImperativeHandle, useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+
+import type { CameraPreviewProps, CameraService, LibraryService } from '@/platform/types';
+
+import { getDenialKey, type PreviewPermission } from './protocol';
+import { drawSampleImage } from './sampleImage';
+
+async function hasPermission(permission: PreviewPermission): Promise<boolean> {
+  return localStorage.getItem(getDenialKey(permission)) === null;
+}
+
+/** Simulates a user who allows both permissions in Settings and returns to the app. */
+export async function openSettings(): Promise<void> {
+  localStorage.removeItem(getDenialKey('camera'));
+  localStorage.removeItem(getDenialKey('library'));
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
+function Preview({ ref, isTorchOn, onReady }: CameraPreviewProps): ReactElement {
+  const [uri] = useState(() => drawSampleImage(0));
+  useImperativeHandle(ref, () => ({ takePicture: async () => uri }));
+  const style = [StyleSheet.absoluteFill, isTorchOn && { filter: 'brightness(1.2)' }];
+  return <Image source={{ uri }} style={style} onLoad={onReady} />;
+}
+
+export const camera: CameraService = {
+  hasPermission: () => hasPermission('camera'),
+  requestPermission: () => hasPermission('camera'),
+  Preview,
+};
+
+export function createLibrary(): LibraryService {
+  let pickCount = 0;
+  return {
+    requestPermission: () => hasPermission('library'),
+    pickImages: async () => [drawSampleImage(++pickCount)],
+    getPendingImages: async () => [],
+  };
+}

@@ -1,0 +1,13 @@
+/** Names that the browser preview shares with its server and with screenshot scenarios. */
+
+export const API_PATH = '/api';
+export const SIGN_IN_PATH = '/sign-in';
+export const SIGN_IN_CHANNEL = 'latchwalk-sign-in';
+export const AUTHORIZATION_COOKIE = 'latchwalk_preview_authorization';
+
+export type PreviewPermission = 'camera' | 'library';
+
+/** A permission is denied while this localStorage key exists. */
+export function getDenialKey(permission: PreviewPermission): string {
+  return `preview.denied.${permission}`;
+}
