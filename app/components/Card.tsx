@@ -1,0 +1,68 @@
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { shadows } from '@/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface CardProps {
+  title?: string;
+  /** Shown opposite the title: a LinkButton, a Badge or a count. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  isSelected?: boolean;
+  className?: string;
+  children?: ReactNode;
+}
+
+export function Card({
+  title,
+  accessory,
+  onPress,
+  accessibilityLabel,
+  isSelected,
+  className,
+  children,
+}: CardProps): ReactElement {
+  const containerProps = {
+    className: clsx('gap-3 rounded-card p-4', isSelected ? 'bg-selected' : 'bg-surface', className),
+    style: shadows.card,
+  };
+  const content = (
+    <>
+      {title !== undefined && <CardHeader title={title} accessory={accessory} />}
+      {children}
+    </>
+  );
+  if (!onPress) return <View {...containerProps}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      {...containerProps}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+export function CardHeader({
+  title,
+  accessory,
+}: {
+  title: string;
+  accessory?: ReactNode;
+}): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+      <Text variant="heading" role="heading" className="shrink">
+        {title}
+      </Text>
+      {accessory}
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { Tone } from '@/theme';
+
+import { Button, type ButtonVariant } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { FadeIn } from './FadeIn';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Defaults to `danger` for the red tone, else to `primary`. */
+  confirmVariant?: ButtonVariant;
+  cancelLabel?: string;
+  isLoading?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  /** Shown between the message and the buttons. */
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  isOpen,
+  icon,
+  tone,
+  title,
+  message,
+  confirmLabel,
+  confirmVariant = tone === 'red' ? 'danger' : 'primary',
+  cancelLabel = 'Cancel',
+  isLoading = false,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactElement | null {
+  if (!isOpen) return null;
+  return (
+    <Overlay onClose={onCancel}>
+      <FadeIn>
+        <ScrollView
+          alwaysBounceVertical={false}
+          className="bg-black/50"
+          contentContainerClassName="grow items-center justify-center px-6 py-16"
+        >
+          <View
+            role="alertdialog"
+            aria-modal
+            className="w-full max-w-dialog gap-4 rounded-dialog bg-surface p-5"
+          >
+            <View className="items-center gap-2 pt-1">
+              <IconBadge icon={icon} tone={tone} size={64} />
+              <Text variant="title" role="heading" className="mt-1 text-center">
+                {title}
+              </Text>
+              <Text color="muted" className="text-center">
+                {message}
+              </Text>
+            </View>
+            {children}
+            <ButtonRow>
+              <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
+              <Button
+                label={confirmLabel}
+                variant={confirmVariant}
+                isLoading={isLoading}
+                onPress={onConfirm}
+              />
+            </ButtonRow>
+          </View>
+        </ScrollView>
+      </FadeIn>
+    </Overlay>
+  );
+}

@@ -1,0 +1,77 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const fillClassNames = { primary: 'bg-primary', success: 'bg-success', danger: 'bg-danger' };
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  /** The background while selected. */
+  fill?: keyof typeof fillClassNames;
+  accessibilityLabel?: string;
+}
+
+interface SegmentedControlProps<Value> {
+  /** The accessibility label of the group. */
+  label: string;
+  options: readonly Segment<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** `tab` switches views; `radio` chooses a value. */
+  role?: 'radio' | 'tab';
+  isDisabled?: boolean;
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  role = 'radio',
+  isDisabled = false,
+  className,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      className={clsx('flex-row rounded-field bg-inset px-1', className)}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role={role}
+            aria-label={option.accessibilityLabel ?? option.label}
+            aria-checked={role === 'radio' ? isSelected : undefined}
+            aria-selected={role === 'tab' ? isSelected : undefined}
+            disabled={isDisabled}
+            onPress={() => onChange(option.value)}
+            className="min-w-12 shrink grow py-1"
+          >
+            <View
+              className={clsx(
+                'min-h-10 grow justify-center rounded-[9px] px-2.5',
+                isSelected && fillClassNames[option.fill ?? 'primary'],
+              )}
+            >
+              <Text
+                variant="label"
+                color={isSelected ? 'on-solid' : 'muted-inset'}
+                className="text-center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

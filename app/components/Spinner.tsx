@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useColors, type ColorName } from '@/theme';
+
+interface SpinnerProps {
+  color?: ColorName;
+  size?: 'small' | 'large';
+  label?: string;
+}
+
+export function Spinner({
+  color = 'accent',
+  size = 'small',
+  label = 'Loading',
+}: SpinnerProps): ReactElement {
+  const colors = useColors();
+  return <ActivityIndicator color={colors[color]} size={size} aria-label={label} />;
+}
