@@ -1,1 +1,5 @@
-//! The report of a completed walk, as JSON, HTML and CSV.
+//! The report of a completed walk: its model, and that model as HTML, plain text and CSV.
+
+mod snapshot;
+
+pub use snapshot::copy_tasks_and_actions;
