@@ -1,0 +1,46 @@
+/** `npm run build`: exports both Hermes bundles, and fails if either holds development code. */
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { execa } from 'execa';
+
+import { ROOT_DIRECTORY } from '../stack/paths';
+import { findBundleProblems } from './bundleRules';
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
+const PLATFORMS = ['ios', 'android'] as const;
+
+type Platform = (typeof PLATFORMS)[number];
+
+interface ExportMetadata {
+  fileMetadata: Record<Platform, { bundle: string; assets: { ext: string }[] }>;
+}
+
+async function readOutputJson<Content>(relativePath: string): Promise<Content> {
+  return JSON.parse(await readFile(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
+}
+
+async function checkBundle(platform: Platform): Promise<void> {
+  const { bundle, assets } = (await readOutputJson<ExportMetadata>('metadata.json')).fileMetadata[
+    platform
+  ];
+  const { sources } = await readOutputJson<{ sources: string[] }>(`${bundle}.map`);
+  const problems = findBundleProblems({
+    sources,
+    fontCount: assets.filter(({ ext }) => ext === 'ttf').length,
+  });
+  if (problems.length > 0)
+    throw new Error(`The ${platform} bundle is invalid:\n${problems.join('\n')}`);
+  console.log(`${platform}: ${sources.length} modules, none for development; 1 font`);
+}
+
+async function buildBundles(): Promise<void> {
+  const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  await execa({
+    cwd: ROOT_DIRECTORY,
+    stdio: 'inherit',
+  })`expo export ${platformFlags} --source-maps --clear`;
+  await Promise.all(PLATFORMS.map(checkBundle));
+}
+
+void buildBundles();

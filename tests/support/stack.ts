@@ -1,0 +1,13 @@
+// Defined in stackEnvironment.js.
+declare function requireDevModule<Module>(modulePath: string): Module;
+
+export type { Stack, StackOptions } from '../../dev/stack';
+
+export const { startStack } = requireDevModule<typeof import('../../dev/stack')>('stack');
+export const { createBackendProcess, getBackendBinaryPath } =
+  requireDevModule<typeof import('../../dev/stack/backendProcess')>('stack/backendProcess');
+export const { buildFacility, sampleFacilities } =
+  requireDevModule<typeof import('../../dev/fms')>('fms');
+export const { startIdentityProvider } =
+  requireDevModule<typeof import('../../dev/identity')>('identity');
+export const { startMailServer } = requireDevModule<typeof import('../../dev/mail')>('mail');
