@@ -47,10 +47,21 @@ CREATE TABLE units (
     days_past_due integer NOT NULL,
     overlocked boolean NOT NULL,
     deleted boolean NOT NULL DEFAULT false,
-    -- Rank within the group: the FMS's walk order, else the natural order of `number`.
+    fms_walk_order integer,
+    -- Rank within the group: by `fms_walk_order`, else by the natural order of `number`.
     walk_order integer NOT NULL,
+    -- From the FMS's clock. A record with an earlier time never overwrites the row.
     fms_updated_at timestamptz NOT NULL,
     UNIQUE (facility_id, fms_id)
 );
 
 CREATE INDEX units_by_walk_order ON units (group_id, walk_order, id) WHERE NOT deleted;
+
+CREATE TABLE fms_polls (
+    facility_id uuid PRIMARY KEY REFERENCES facilities,
+    -- While a poll runs, the end of its lease.
+    next_poll_at timestamptz NOT NULL,
+    -- The `updated_since` of the next requests; NULL requests every record.
+    units_cursor timestamptz,
+    tasks_cursor timestamptz
+);
