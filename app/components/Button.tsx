@@ -12,6 +12,7 @@ const variants = {
   danger: { className: 'bg-danger', color: 'on-solid' },
   dangerTint: { className: 'bg-red-tint', color: 'red-text' },
   neutral: { className: 'bg-neutral', color: 'foreground' },
+  surface: { className: 'bg-surface', color: 'foreground' },
   plain: { className: 'bg-transparent', color: 'accent' },
 } as const;
 

@@ -5,7 +5,12 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const fillClassNames = { primary: 'bg-primary', success: 'bg-success', danger: 'bg-danger' };
+const fillClassNames = {
+  primary: 'bg-primary',
+  success: 'bg-success',
+  danger: 'bg-danger',
+  gray: 'bg-gray-solid',
+};
 
 export interface Segment<Value> {
   value: Value;

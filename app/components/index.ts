@@ -10,6 +10,7 @@ export { ConfirmDialog } from './ConfirmDialog';
 export { ContentColumn } from './ContentColumn';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
+export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';
 export { FactRow, type Fact } from './FactRow';
 export { FooterBar } from './FooterBar';

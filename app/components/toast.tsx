@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -9,6 +10,8 @@ import { announceMessage } from './announcements';
 import { Banner, type BannerProps } from './Banner';
 import { ContentColumn } from './ContentColumn';
 
+// A toast sits below the header, whose buttons stay reachable.
+const HEADER_HEIGHT = 68;
 const visibilityMs = { success: 2500, info: 4000, error: 6000 };
 
 /** Shows a message at the top of the screen and announces it. An open sheet or dialog dims it. */
@@ -43,6 +46,12 @@ const toastConfig: ToastConfig = {
 /** Mounted once by the app, and again inside an opaque Overlay that shows toasts of its own. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  // Below the header row, whose buttons stay reachable.
-  return <Toast config={toastConfig} topOffset={top + 68} />;
+  const duration = useReducedMotion() ? 0 : 180;
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={top + HEADER_HEIGHT}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
 }

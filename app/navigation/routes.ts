@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { Schemas } from '@/api/types';
+import type { UnitSequence } from '@/features/units/unitSequence';
 
 export type FacilityTabParams = {
   Home: undefined;
@@ -12,7 +13,7 @@ export type FacilityTabParams = {
 };
 
 export type RootStackParams = {
-  SignIn: undefined;
+  SessionExpired: undefined;
   FacilityPicker: undefined;
   AccountSettings: undefined;
   SyncStatus: undefined;
@@ -20,9 +21,9 @@ export type RootStackParams = {
   StartWalk: undefined;
   WalkRunner: { unitId?: string; filter?: 'hasIssue' | 'unchecked' } | undefined;
   WalkSummary: { startsNewWalk?: boolean } | undefined;
-  UnitDetail: { unitId: string };
+  UnitDetail: { unitId: string; sequence?: UnitSequence };
   NoteEditor: { owner: Schemas['Owner']; ownerLabel: string };
-  Camera: { owner: Schemas['Owner']; ownerLabel: string };
+  Camera: { owner: Schemas['Owner']; ownerLabel: string; draftKey?: string };
   TaskForm: { unitId?: string; title?: string; description?: string } | undefined;
   TaskDetail: { taskId: string };
   Overlocks: undefined;

@@ -1,0 +1,58 @@
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+
+import type { Schemas } from '@/api/types';
+import {
+  deleteSession,
+  deleteToken,
+  saveSession,
+  type Session,
+} from '@/features/auth/sessionStorage';
+import { useStoredSession } from '@/features/auth/useStoredSession';
+
+import { useServices } from './ServicesContext';
+
+interface SessionActions {
+  startSession: (grant: Schemas['SessionGrant']) => Promise<void>;
+  /** Drops the token and keeps the user, so that local work continues. */
+  expireSession: () => void;
+  endSession: () => Promise<void>;
+}
+
+interface SessionContextValue extends SessionActions {
+  session: Session | null;
+}
+
+const SessionContext = createContext<SessionContextValue | null>(null);
+
+export function SessionProvider({ children }: { children: ReactNode }): ReactElement | null {
+  const services = useServices();
+  const [session, setSession] = useStoredSession();
+
+  const actions = useMemo<SessionActions>(
+    () => ({
+      async startSession(grant) {
+        await saveSession(services, grant);
+        setSession({ user: grant.user, status: 'active', token: grant.token });
+      },
+      expireSession() {
+        setSession((current) => current && { user: current.user, status: 'expired', token: null });
+        void deleteToken(services);
+      },
+      async endSession() {
+        await deleteSession(services);
+        setSession(null);
+      },
+    }),
+    [services, setSession],
+  );
+  const value = useMemo(() => ({ ...actions, session: session ?? null }), [actions, session]);
+
+  if (session === undefined) return null;
+  return <SessionContext.Provider value={value}>{children}</SessionContext.Provider>;
+}
+
+export function useSession(): SessionContextValue {
+  const value = useContext(SessionContext);
+  if (value === null) throw new Error('useSession requires a SessionProvider ancestor');
+  return value;
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Banner, Header, IconButton, Screen, ScreenScroll } from '@/components';
+import { useFacility } from '@/context/FacilityContext';
+import { useUserData } from '@/context/UserDataContext';
+import { useFacilityDownload, useUnits } from '@/data';
+import { SyncBanner } from '@/features/syncStatus/SyncBanner';
+import { WalkCard } from '@/features/walks/WalkCard';
+import { statusTones } from '@/theme';
+import { formatTimestamp } from '@/utils/dates';
+
+import { FirstDownloadState } from './components/FirstDownloadState';
+import { HomeTiles } from './components/HomeTiles';
+import { OccupancyCard } from './components/OccupancyCard';
+import { formatStaleFmsWarning } from './facilityLabels';
+import { useCurrentTime } from './useCurrentTime';
+
+export function FacilityHomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { sync } = useUserData();
+  const facility = useFacility();
+  const now = useCurrentTime();
+  const units = useUnits(facility.id).data;
+  const download = useFacilityDownload(facility.id).data;
+  const pulledAt = download?.isReadyOffline ? download.pulledAt : null;
+  const staleWarning = formatStaleFmsWarning(facility, now);
+
+  return (
+    <Screen>
+      <Header
+        title={facility.name}
+        subtitle={
+          pulledAt
+            ? `Ready offline · updated ${formatTimestamp(pulledAt, facility.timezone, now)}`
+            : download && 'Not downloaded yet'
+        }
+        titleAction={{
+          label: 'switch facility',
+          onPress: () => navigation.navigate('FacilityPicker'),
+        }}
+        actions={
+          <IconButton
+            icon="search-outline"
+            label="Search units"
+            onPress={() =>
+              navigation.navigate('FacilityTabs', {
+                screen: 'Units',
+                params: { isSearchFocused: true },
+              })
+            }
+          />
+        }
+      />
+      <ScreenScroll onRefresh={() => sync.refresh()}>
+        <SyncBanner />
+        {pulledAt && units ? (
+          <>
+            <WalkCard />
+            {staleWarning !== null && (
+              <Banner tone={statusTones.stale} icon="time-outline" message={staleWarning} />
+            )}
+            <OccupancyCard units={units} canDelinquency={facility.permissions.canDelinquency} />
+            <HomeTiles now={now} />
+          </>
+        ) : (
+          <FirstDownloadState facilityName={facility.name} isCacheLoading={!download || !units} />
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+}
