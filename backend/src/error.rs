@@ -1,10 +1,15 @@
 //! The error type of handlers and services, and its HTTP representation.
 
 use axum::Json;
-use axum::http::StatusCode;
+use axum::http::header::{RETRY_AFTER, WWW_AUTHENTICATE};
+use axum::http::{HeaderMap, HeaderValue, StatusCode};
 use axum::response::{IntoResponse, Response};
 
 use crate::models::{ErrorBody, ErrorCode, ErrorDetail};
+
+const INTERNAL_ERROR: (ErrorCode, &str) = (ErrorCode::Internal, "internal server error");
+/// Connection exception, insufficient resources, and operator intervention such as a restart.
+const OUTAGE_SQL_STATE_CLASSES: [&str; 3] = ["08", "53", "57"];
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -13,6 +18,11 @@ pub enum ApiError {
     /// A rule refused the request; the client receives the code and message.
     #[error("{}", .0.message)]
     Rejected(ErrorDetail),
+    #[error("{message}")]
+    RateLimited {
+        message: String,
+        retry_after_seconds: u64,
+    },
     #[error(transparent)]
     Database(#[from] sqlx::Error),
     #[error(transparent)]
@@ -26,25 +36,60 @@ impl ApiError {
             message: message.into(),
         })
     }
+
+    /// Returns what the client may know of this error. The cause of a fault goes to the log.
+    pub fn into_client_detail(self) -> ErrorDetail {
+        let (code, message) = match &self {
+            Self::Rejected(detail) => (detail.code, detail.message.as_str()),
+            Self::RateLimited { message, .. } => (ErrorCode::RateLimited, message.as_str()),
+            Self::Database(error) => classify_database_error(error),
+            Self::Internal(_) => INTERNAL_ERROR,
+        };
+        if matches!(self, Self::Database(_) | Self::Internal(_)) {
+            tracing::error!("request failed: {self:#}");
+        }
+        ErrorDetail {
+            code,
+            message: message.into(),
+        }
+    }
 }
 
 impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
-        let error = match self {
-            Self::Rejected(detail) => detail,
-            failure => {
-                tracing::error!("request failed: {failure:#}");
-                ErrorDetail {
-                    code: ErrorCode::Internal,
-                    message: "internal server error".into(),
-                }
-            }
-        };
-        (get_status(error.code), Json(ErrorBody { error })).into_response()
+        let mut headers = HeaderMap::new();
+        if let Self::RateLimited {
+            retry_after_seconds,
+            ..
+        } = self
+        {
+            headers.insert(RETRY_AFTER, retry_after_seconds.into());
+        }
+        let error = self.into_client_detail();
+        if error.code == ErrorCode::Unauthenticated {
+            headers.insert(WWW_AUTHENTICATE, HeaderValue::from_static("Bearer"));
+        }
+        (get_status(error.code), headers, Json(ErrorBody { error })).into_response()
     }
 }
 
-fn get_status(code: ErrorCode) -> StatusCode {
+fn classify_database_error(error: &sqlx::Error) -> (ErrorCode, &'static str) {
+    let is_outage = match error {
+        sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
+        sqlx::Error::Database(cause) => cause.code().is_some_and(|sql_state| {
+            OUTAGE_SQL_STATE_CLASSES
+                .iter()
+                .any(|class| sql_state.starts_with(class))
+        }),
+        _ => false,
+    };
+    if is_outage {
+        return (ErrorCode::Unavailable, "the database is unavailable");
+    }
+    INTERNAL_ERROR
+}
+
+pub fn get_status(code: ErrorCode) -> StatusCode {
     use ErrorCode::*;
     match code {
         InvalidRequest | SignInFailed => StatusCode::BAD_REQUEST,

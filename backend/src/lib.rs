@@ -8,5 +8,6 @@ pub mod jobs;
 pub mod middleware;
 pub mod models;
 pub mod routes;
+pub mod server;
 pub mod services;
 pub mod state;

@@ -2,7 +2,7 @@
 
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
+use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::Permissions;
@@ -47,4 +47,25 @@ pub struct SessionGrant {
     pub token: String,
     pub expires_at: DateTime<Utc>,
     pub user: User,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct SsoAttemptQuery {
+    pub attempt: Uuid,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct WorkEmailForm {
+    pub attempt: Uuid,
+    pub email: String,
+}
+
+/// The identity provider sends either `code` or `error`.
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct SsoCallbackQuery {
+    pub state: Uuid,
+    pub code: Option<String>,
+    pub error: Option<String>,
 }

@@ -2,6 +2,7 @@
 
 mod accounts;
 mod delinquency;
+mod openapi;
 mod reports;
 mod sync;
 
@@ -9,31 +10,11 @@ use axum::Router;
 use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 
-use crate::models::*;
+use crate::middleware::layers::apply_layers;
 use crate::state::AppState;
 
-#[derive(OpenApi)]
-#[openapi(
-    info(title = "Latchwalk API"),
-    components(schemas(
-        ErrorBody,
-        FacilityVersionEvent,
-        SsoStartRequest,
-        SsoStartResponse,
-        SsoCompleteRequest,
-        SessionGrant,
-        UnitGroup,
-        UnitPage,
-        ReplayRequest,
-        ReplayResponse,
-        PhotoUploadResponse,
-        ChangesPage
-    ))
-)]
-struct ApiDocument;
-
 fn build_api_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::with_openapi(ApiDocument::openapi())
+    OpenApiRouter::with_openapi(openapi::ApiDocument::openapi())
         .merge(accounts::build_router())
         .merge(sync::build_router())
         .merge(delinquency::build_router())
@@ -41,9 +22,9 @@ fn build_api_router() -> OpenApiRouter<AppState> {
 }
 
 pub fn build_router(state: AppState) -> Router {
-    Router::from(build_api_router()).with_state(state)
+    apply_layers(Router::from(build_api_router()).with_state(state))
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {
-    build_api_router().into_openapi()
+    openapi::complete_document(build_api_router().into_openapi())
 }

@@ -79,7 +79,7 @@ pub async fn find_facility_access(
     let row = sqlx::query!(
         "SELECT supports_overlock, supports_delinquency, timezone
          FROM facilities
-         WHERE id = $1 AND org_id = $2 AND code = ANY($3)",
+         WHERE id = $1 AND org_id = $2 AND code = ANY($3) AND fms_synced_at IS NOT NULL",
         facility_id,
         user.org_id,
         &user.facility_codes,

@@ -1,10 +1,10 @@
-//! Reads facilities as one user sees them.
+//! Reads facilities as one user sees them: assigned, and polled successfully at least once.
 
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use crate::error::ApiResult;
-use crate::models::{Facility, FmsType, LastWalk};
+use crate::models::{Facility, FacilityVersionEvent, FmsType, LastWalk};
 use crate::services::access::CurrentUser;
 
 /// Lists the user's facilities by name, or only `facility_id` where it is given.
@@ -27,7 +27,8 @@ pub async fn list_facilities(
                    ORDER BY completed_at DESC, id DESC
                    LIMIT 1) AS "last_walk: sqlx::types::Json<LastWalk>"
            FROM facilities f
-           WHERE f.org_id = $1 AND f.code = ANY($2) AND ($3::uuid IS NULL OR f.id = $3)
+           WHERE f.org_id = $1 AND f.code = ANY($2) AND f.fms_synced_at IS NOT NULL
+             AND ($3::uuid IS NULL OR f.id = $3)
            ORDER BY f.name, f.id"#,
         user.org_id,
         &user.facility_codes,
@@ -53,4 +54,23 @@ pub async fn list_facilities(
             fms_synced_at: row.fms_synced_at,
         })
         .collect())
+}
+
+/// Lists the current version of each of the user's facilities.
+pub async fn list_versions(
+    executor: impl PgExecutor<'_>,
+    user: &CurrentUser,
+) -> sqlx::Result<Vec<FacilityVersionEvent>> {
+    sqlx::query_as!(
+        FacilityVersionEvent,
+        "SELECT v.facility_id, v.version
+         FROM facilities f
+         JOIN facility_versions v ON v.facility_id = f.id
+         WHERE f.org_id = $1 AND f.code = ANY($2) AND f.fms_synced_at IS NOT NULL
+         ORDER BY f.name, f.id",
+        user.org_id,
+        &user.facility_codes,
+    )
+    .fetch_all(executor)
+    .await
 }

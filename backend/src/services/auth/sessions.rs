@@ -1,12 +1,12 @@
-//! Session rows and the tokens that name them.
+//! Session rows.
 
-use anyhow::Context;
-use chrono::TimeDelta;
-use jsonwebtoken::{DecodingKey, EncodingKey, Header, Validation};
-use secrecy::ExposeSecret;
-use serde::{Deserialize, Serialize};
+use chrono::{DateTime, TimeDelta, Utc};
+use openidconnect::RefreshToken;
+use sqlx::PgExecutor;
 use uuid::Uuid;
 
+use super::claims_refresh::REFRESH_INTERVAL;
+use super::encryption::encrypt_token;
 use crate::error::{ApiError, ApiResult};
 use crate::models::ErrorCode;
 use crate::services::access::{self, CurrentUser};
@@ -14,54 +14,69 @@ use crate::state::AppState;
 
 const SESSION_LIFETIME: TimeDelta = TimeDelta::hours(12);
 
-#[derive(Clone, Serialize, Deserialize)]
-struct TokenClaims {
-    sid: Uuid,
+pub struct Session {
+    pub id: Uuid,
+    pub expires_at: DateTime<Utc>,
+    pub user: CurrentUser,
 }
 
-/// Creates a session for `user_id` and returns its token.
-pub async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<String> {
-    let sid = sqlx::query_scalar!(
-        "INSERT INTO sessions (user_id, expires_at)
-         VALUES ($1, $2)
+/// Returns the id of the new session.
+pub async fn create_session(
+    state: &AppState,
+    user_id: Uuid,
+    refresh_token: Option<&RefreshToken>,
+) -> ApiResult<Uuid> {
+    let now = state.clock.now();
+    let encrypted_refresh_token = refresh_token
+        .map(|token| encrypt_token(&state.config.session_secret, token))
+        .transpose()?;
+    Ok(sqlx::query_scalar!(
+        "INSERT INTO sessions (user_id, expires_at, encrypted_refresh_token, claims_due_at)
+         VALUES ($1, $2, $3, $4)
          RETURNING id",
         user_id,
-        state.clock.now() + SESSION_LIFETIME,
+        now + SESSION_LIFETIME,
+        encrypted_refresh_token,
+        refresh_token.map(|_| now + REFRESH_INTERVAL),
     )
     .fetch_one(&state.pool)
-    .await?;
-    let key = EncodingKey::from_secret(state.config.session_secret.expose_secret().as_bytes())
-        .context("deriving the signing key")?;
-    Ok(
-        jsonwebtoken::encode(&Header::default(), &TokenClaims { sid }, &key)
-            .context("signing the session token")?,
-    )
+    .await?)
 }
 
-pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<CurrentUser> {
+/// Loads a valid session with its user's current permissions.
+pub async fn load_session(state: &AppState, session_id: Uuid) -> ApiResult<Session> {
     let build_error = || {
         ApiError::new(
             ErrorCode::Unauthenticated,
-            "the session is invalid, expired or revoked",
+            "the session is expired or revoked",
         )
     };
-    let key = DecodingKey::from_secret(state.config.session_secret.expose_secret().as_bytes())
-        .context("deriving the verification key")?;
-    // The session row decides expiry, so the token has no `exp` claim.
-    let mut validation = Validation::default();
-    validation.required_spec_claims.clear();
-    let claims = jsonwebtoken::decode::<TokenClaims>(token, &key, &validation)
-        .map_err(|_| build_error())?
-        .claims;
-    let user_id = sqlx::query_scalar!(
-        "SELECT user_id
+    let mut connection = state.pool.acquire().await?;
+    let row = sqlx::query!(
+        "SELECT user_id, expires_at
          FROM sessions
          WHERE id = $1 AND expires_at > $2",
-        claims.sid,
+        session_id,
         state.clock.now(),
     )
-    .fetch_optional(&state.pool)
+    .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(build_error)?;
-    access::load_user(&state.pool, user_id).await
+    let user = access::load_user(&mut *connection, row.user_id).await?;
+    let organization = state.config.find_enabled_organization(&user.org_id);
+    if !user.is_active || organization.is_none() {
+        return Err(build_error());
+    }
+    Ok(Session {
+        id: session_id,
+        expires_at: row.expires_at,
+        user,
+    })
+}
+
+pub async fn revoke_session(executor: impl PgExecutor<'_>, session_id: Uuid) -> ApiResult<()> {
+    sqlx::query!("DELETE FROM sessions WHERE id = $1", session_id)
+        .execute(executor)
+        .await?;
+    Ok(())
 }

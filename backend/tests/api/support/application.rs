@@ -1,17 +1,16 @@
 use std::sync::Arc;
 
-use latchwalk_server::config::{Config, Organization};
-use latchwalk_server::routes;
+use latchwalk_server::config::Config;
+use latchwalk_server::server::serve_requests;
 use latchwalk_server::state::AppState;
 use reqwest::{Method, RequestBuilder, StatusCode};
 use serde_json::Value;
 use sqlx::PgPool;
 use tempfile::TempDir;
 use tokio::net::TcpListener;
+use tokio_util::sync::CancellationToken;
 
-use super::{FakeClock, TestUser};
-
-pub const ORG_ID: &str = "summit";
+use super::{FakeClock, TestUser, build_config};
 
 /// The real router on a loopback port. Jobs do not run; a test calls their step functions.
 pub struct TestApp {
@@ -36,24 +35,15 @@ impl TestApp {
         let listen_address = listener.local_addr().unwrap();
         let base_url = format!("http://{listen_address}");
         let media_directory = TempDir::new().unwrap();
-        let mut config = Config {
-            listen_address,
-            public_url: base_url.parse().unwrap(),
-            media_directory: media_directory.path().into(),
-            session_secret: "s".repeat(64).into(),
-            smtp_url: "smtp://127.0.0.1:1".into(),
-            mail_from: "reports@example.com".parse().unwrap(),
-            organizations: vec![Organization {
-                id: ORG_ID.into(),
-                name: "Summit Storage".into(),
-                fms_connections: vec![],
-                checklist_templates: vec![],
-            }],
-        };
+        let mut config = build_config(listen_address, media_directory.path());
         edit_config(&mut config);
         let clock = Arc::new(FakeClock::new());
         let state = AppState::new(pool, config, clock.clone()).unwrap();
-        tokio::spawn(axum::serve(listener, routes::build_router(state.clone())).into_future());
+        tokio::spawn(serve_requests(
+            listener,
+            state.clone(),
+            CancellationToken::new(),
+        ));
         Self {
             state,
             clock,

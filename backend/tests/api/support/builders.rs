@@ -1,5 +1,5 @@
 use latchwalk_server::models::Permissions;
-use latchwalk_server::services::auth::sessions;
+use latchwalk_server::services::auth::{sessions, tokens};
 use uuid::Uuid;
 
 use super::{ORG_ID, TestApp};
@@ -75,7 +75,15 @@ impl TestApp {
         .fetch_one(&self.state.pool)
         .await
         .unwrap();
-        let token = sessions::create_session(&self.state, id).await.unwrap();
-        TestUser { id, token }
+        self.create_session(id).await
+    }
+
+    /// Signs an existing user in on another device.
+    pub async fn create_session(&self, user_id: Uuid) -> TestUser {
+        let session_id = sessions::create_session(&self.state, user_id, None)
+            .await
+            .unwrap();
+        let token = tokens::sign_token(&self.state.config.session_secret, session_id).unwrap();
+        TestUser { id: user_id, token }
     }
 }

@@ -3,7 +3,9 @@
 mod application;
 mod builders;
 mod clock;
+mod config;
 
 pub use application::*;
 pub use builders::*;
 pub use clock::*;
+pub use config::*;
