@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 
+import { ButtonRowContext } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -22,6 +23,12 @@ const sizes = {
   large: { className: 'min-h-16', hitSlop: 0, textVariant: 'heading', iconSize: 24 },
 } as const;
 
+const singleLineProps = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.3,
+};
+
 export type ButtonVariant = keyof typeof variants;
 
 interface ButtonProps {
@@ -33,6 +40,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Replaces the icon with a spinner and ignores presses. */
   isLoading?: boolean;
+  /** Shrinks the label instead of wrapping it, so that the button's size never changes. */
+  isSingleLine?: boolean;
   accessibilityLabel?: string;
   accessibilityHint?: string;
   className?: string;
@@ -46,10 +55,12 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
+  isSingleLine = false,
   accessibilityLabel = label,
   accessibilityHint,
   className,
 }: ButtonProps): ReactElement {
+  const isInButtonRow = useContext(ButtonRowContext);
   const { color } = variants[variant];
   const { hitSlop, textVariant, iconSize } = sizes[size];
   return (
@@ -61,7 +72,9 @@ export function Button({
       hitSlop={hitSlop}
       onPress={() => onPress()}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-button px-3.5 py-2',
+        'flex-row items-center justify-center gap-2 rounded-button py-2',
+        isSingleLine ? 'px-2' : 'px-3.5',
+        isInButtonRow && 'grow',
         variants[variant].className,
         sizes[size].className,
         isDisabled && 'opacity-50',
@@ -73,7 +86,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={iconSize} color={color} />
       )}
-      <Text variant={textVariant} color={color} className="shrink text-center">
+      <Text
+        variant={textVariant}
+        color={color}
+        className="shrink text-center"
+        {...(isSingleLine && singleLineProps)}
+      >
         {label}
       </Text>
     </Touchable>

@@ -39,8 +39,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
         void deleteToken(services);
       },
       async endSession() {
-        await deleteSession(services);
-        setSession(null);
+        await deleteSession(services).finally(() => setSession(null));
       },
     }),
     [services, setSession],

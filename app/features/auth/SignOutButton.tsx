@@ -17,6 +17,10 @@ function formatWarning(unsentCount: number): string {
   return `${changes} been sent. Signing out deletes ${selectPlural(unsentCount, 'it', 'them')}.`;
 }
 
+function showDeletionError(): void {
+  showToast("Signed out, but some data couldn't be deleted from this phone.", 'error');
+}
+
 export function SignOutButton(): ReactElement {
   const services = useServices();
   const { session, endSession } = useSession();
@@ -27,15 +31,11 @@ export function SignOutButton(): ReactElement {
 
   async function signOut(): Promise<void> {
     setStep('signingOut');
-    try {
-      await deleteLocalData();
-      await endSession();
-      selectFacility(null);
-      if (session?.token) void revokeToken(services, session.token);
-    } catch {
-      setStep('idle');
-      showToast("Couldn't sign out. Try again.", 'error');
-    }
+    // A storage failure must not leave the user signed in on a shared phone.
+    await deleteLocalData().catch(showDeletionError);
+    if (session?.token) void revokeToken(services, session.token);
+    await endSession().catch(showDeletionError);
+    selectFacility(null);
   }
 
   return (
