@@ -89,6 +89,7 @@ CREATE TABLE tasks (
 
 CREATE INDEX tasks_by_version ON tasks (facility_id, version, id);
 CREATE INDEX tasks_by_walk ON tasks (walk_id);
+CREATE INDEX tasks_by_completion ON tasks (facility_id, completed_at);
 
 -- The owner is a unit check (walk_id, unit_id), a task or a delinquency action.
 CREATE TABLE notes (

@@ -70,5 +70,7 @@ pub struct AuditDetails {
     #[serde(skip_serializing_if = "Option::is_none")]
     pub fms_message: Option<String>,
     #[serde(skip_serializing_if = "Option::is_none")]
+    pub auto_email: Option<bool>,
+    #[serde(skip_serializing_if = "Option::is_none")]
     pub recipients: Option<Vec<String>>,
 }

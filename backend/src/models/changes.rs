@@ -33,3 +33,25 @@ pub struct ChangesPage {
     /// Set on the last page only.
     pub facility_version: Option<i64>,
 }
+
+impl ChangesPage {
+    /// Creates a page without records.
+    pub fn new(facility: Facility) -> Self {
+        Self {
+            facility,
+            permissions_changed: false,
+            checklist_templates: None,
+            report_setting: None,
+            walks: Vec::new(),
+            unit_checks: Vec::new(),
+            notes: Vec::new(),
+            photos: Vec::new(),
+            deleted_photo_ids: Vec::new(),
+            tasks: Vec::new(),
+            delinquency_actions: Vec::new(),
+            report_sends: Vec::new(),
+            cursor: String::new(),
+            facility_version: None,
+        }
+    }
+}

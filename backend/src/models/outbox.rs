@@ -107,6 +107,7 @@ pub struct PhotoAdd {
 #[serde(rename_all = "camelCase")]
 pub struct PhotoDelete {
     pub photo_id: Uuid,
+    /// Lets the device select the item by record. The server authorizes by the stored owner.
     pub owner: Owner,
 }
 

@@ -7,6 +7,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::Permissions;
+
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "walk_type", rename_all = "camelCase")]
@@ -62,6 +64,26 @@ pub struct Walk {
     pub device_completed_at: Option<DateTime<Utc>>,
 }
 
+#[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct StartWalkRequest {
+    pub facility_id: Uuid,
+    #[serde(rename = "type")]
+    pub walk_type: WalkType,
+    pub template_id: Option<String>,
+    /// Empty means every group.
+    #[serde(default)]
+    pub group_ids: Vec<Uuid>,
+}
+
+#[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct StartWalkResponse {
+    pub walk_id: Uuid,
+    /// Whether the walk was already open.
+    pub is_resumed: bool,
+}
+
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "check_result", rename_all = "camelCase")]
@@ -71,7 +93,7 @@ pub enum CheckResult {
     Issue,
 }
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "issue_reason", rename_all = "camelCase")]
 pub enum IssueReason {
@@ -85,6 +107,17 @@ pub enum IssueReason {
     Pests,
     Trash,
     Other,
+}
+
+/// Removes `PaidStillOverlocked`, which is delinquency data, for a reader without that permission.
+pub fn filter_issue_reasons(
+    mut reasons: Vec<IssueReason>,
+    permissions: Permissions,
+) -> Vec<IssueReason> {
+    reasons.retain(|&reason| {
+        permissions.can_delinquency || reason != IssueReason::PaidStillOverlocked
+    });
+    reasons
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]

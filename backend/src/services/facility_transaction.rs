@@ -1,15 +1,18 @@
 //! The transaction in which every write to a facility runs.
 
+use anyhow::Context;
 use sqlx::{PgConnection, PgPool, Postgres, Transaction};
+use tracing::Instrument;
 use uuid::Uuid;
+
+use crate::error::ApiResult;
+use crate::models::FacilityVersionEvent;
+use crate::state::AppState;
 
 /// The `NOTIFY` channel whose payloads are `FacilityVersionEvent` JSON.
 pub const VERSION_CHANNEL: &str = "facility_version";
 
 /// Holds the lock on a facility's version row, which serializes the facility's writes.
-///
-/// A canceled `begin` can leave its connection inside a transaction, so a handler runs this in a
-/// task of `AppState::task_tracker`.
 pub struct FacilityTransaction {
     transaction: Transaction<'static, Postgres>,
     pub facility_id: Uuid,
@@ -42,7 +45,7 @@ impl FacilityTransaction {
 
     /// Commits, and announces the new version to every backend instance.
     pub async fn commit(mut self) -> sqlx::Result<()> {
-        let event = serde_json::json!(crate::models::FacilityVersionEvent {
+        let event = serde_json::json!(FacilityVersionEvent {
             facility_id: self.facility_id,
             version: self.version
         });
@@ -55,4 +58,16 @@ impl FacilityTransaction {
         .await?;
         self.transaction.commit().await
     }
+}
+
+/// Runs `operation` to its end even if the client disconnects, which drops the handler.
+pub async fn run_detached<Output: Send + 'static>(
+    state: &AppState,
+    operation: impl Future<Output = ApiResult<Output>> + Send + 'static,
+) -> ApiResult<Output> {
+    state
+        .task_tracker
+        .spawn(operation.in_current_span())
+        .await
+        .context("joining a detached task")?
 }

@@ -1,1 +1,3 @@
+//! Outbox replay, the changes feed and photo files.
 
+pub mod items;
