@@ -1,0 +1,3 @@
+export function SyncStatusBadge(): null {
+  return null;
+}

@@ -1,0 +1,61 @@
+import type { FailureCode } from '@/api/errorMessages';
+import type { SqlConnection } from '@/platform/types';
+
+import { selectEntries } from './outboxTable';
+import type { OutboxEntry, OutboxKind } from './types';
+
+/** Failed entries with one cause, which the user resolves together. */
+export interface FailureGroup {
+  key: string;
+  /** The group's first entry. */
+  lead: OutboxEntry;
+  entries: OutboxEntry[];
+  /** True if trying again cannot succeed, because the walk is completed or will never exist. */
+  canSaveAsSeparateWalk: boolean;
+}
+
+export const WALK_CONTENT_KINDS: readonly OutboxKind[] = ['unit.check', 'note.add', 'photo.add'];
+
+const WALK_FAILURE_CODES: readonly (FailureCode | null)[] = [
+  'facility_not_assigned',
+  'walk_not_found',
+  'walk_completed',
+];
+
+function getGroupKey(entry: OutboxEntry, failedTaskIds: ReadonlySet<string | null>): string {
+  if (failedTaskIds.has(entry.taskId)) return `task/${entry.taskId}`;
+  const isWalkPart = WALK_CONTENT_KINDS.includes(entry.kind) || entry.kind === 'walk.complete';
+  return entry.walkId && isWalkPart && WALK_FAILURE_CODES.includes(entry.errorCode)
+    ? `walk/${entry.walkId}`
+    : `entry/${entry.id}`;
+}
+
+export function groupFailures(failed: readonly OutboxEntry[]): FailureGroup[] {
+  const failedTaskIds = new Set(
+    failed.filter(({ kind }) => kind === 'task.create').map((entry) => entry.taskId),
+  );
+  const failedWalkIds = new Set(
+    failed.filter(({ kind }) => kind === 'walk.start').map((entry) => entry.walkId),
+  );
+  const groups = new Map<string, FailureGroup>();
+  for (const entry of failed) {
+    const key = getGroupKey(entry, failedTaskIds);
+    const group = groups.get(key) ?? {
+      key,
+      lead: entry,
+      entries: [],
+      canSaveAsSeparateWalk: false,
+    };
+    const isWalkUnavailable =
+      entry.errorCode === 'walk_completed' ||
+      (entry.errorCode === 'walk_not_found' && !failedWalkIds.has(entry.walkId));
+    group.canSaveAsSeparateWalk ||= isWalkUnavailable && WALK_CONTENT_KINDS.includes(entry.kind);
+    group.entries.push(entry);
+    groups.set(key, group);
+  }
+  return [...groups.values()];
+}
+
+export async function readFailureGroups(sql: SqlConnection): Promise<FailureGroup[]> {
+  return groupFailures(await selectEntries(sql, { where: "state = 'failed'", params: [] }));
+}

@@ -1,0 +1,49 @@
+import type { FailureCode } from '@/api/errorMessages';
+import type { Schemas } from '@/api/types';
+import { getPhotoPath } from '@/utils/photoPaths';
+
+import type { OutboxEntry } from '../outbox/types';
+import { type Author, getSyncState, type Local } from './syncState';
+
+/** `syncState` stays `pending` until the bytes from this device are uploaded. */
+export type LocalPhoto = Local<Schemas['Photo']> & {
+  /** The full-size file, for as long as this device holds it. */
+  localPath: string | null;
+  errorCode: FailureCode | null;
+};
+
+export function overlayPhotos(
+  cached: readonly Schemas['Photo'][],
+  entries: readonly OutboxEntry<'photo.add' | 'photo.upload' | 'photo.delete'>[],
+  author: Author,
+  photoDirectory: string,
+): LocalPhoto[] {
+  const photos = new Map<string, LocalPhoto>();
+  for (const photo of cached) {
+    photos.set(photo.id, { ...photo, syncState: 'synced', localPath: null, errorCode: null });
+  }
+  for (const entry of entries) {
+    if (entry.kind === 'photo.delete') continue;
+    const { photoId, owner, width, height } = entry.payload;
+    photos.set(photoId, {
+      id: photoId,
+      owner,
+      storagePath: photos.get(photoId)?.storagePath ?? null,
+      width,
+      height,
+      authorId: author.id,
+      authorName: author.name,
+      takenAt: entry.deviceAt,
+      syncState: getSyncState(entry),
+      localPath: getPhotoPath(photoDirectory, photoId),
+      errorCode: entry.errorCode,
+    });
+  }
+  // An upload is queued on acknowledgement, so it can follow the deletion of its photo.
+  for (const { kind, payload } of entries) {
+    if (kind === 'photo.delete') photos.delete(payload.photoId);
+  }
+  return [...photos.values()].sort(
+    (left, right) => Date.parse(left.takenAt) - Date.parse(right.takenAt),
+  );
+}
