@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components';
+import { useFacility } from '@/context/FacilityContext';
+import { useUnitAttachmentCounts } from '@/data';
+
+import { getTaskPrefill } from '../issues';
+import { type CheckProps, getOwnerProps } from './checkProps';
+
+const buttonProps = { variant: 'plain', className: 'grow' } as const;
+
+function appendCount(label: string, count: number): string {
+  return count > 0 ? `${label} · ${count}` : label;
+}
+
+export function AttachmentShortcuts({ walk, unit, check }: CheckProps): ReactElement {
+  const navigation = useNavigation();
+  const { canTasks } = useFacility().permissions;
+  const { photoCount, noteCount } = useUnitAttachmentCounts(walk.id, unit.id);
+  const taskParams = { unitId: unit.id, ...getTaskPrefill(unit, check, walk.checklistItems) };
+  return (
+    <View className="-mx-2 -my-1 flex-row flex-wrap">
+      <Button
+        {...buttonProps}
+        icon="camera-outline"
+        label={appendCount('Photo', photoCount)}
+        onPress={() => navigation.navigate('Camera', getOwnerProps(walk, unit))}
+      />
+      <Button
+        {...buttonProps}
+        icon="create-outline"
+        label={appendCount('Note', noteCount)}
+        onPress={() => navigation.navigate('NoteEditor', getOwnerProps(walk, unit))}
+      />
+      {canTasks && (
+        <Button
+          {...buttonProps}
+          icon="checkbox-outline"
+          label="Task"
+          onPress={() => navigation.navigate('TaskForm', taskParams)}
+        />
+      )}
+    </View>
+  );
+}

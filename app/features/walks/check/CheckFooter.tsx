@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { FooterBar } from '@/components';
+import { CHECK_RESULT_LABELS } from '@/features/units/unitLabels';
+
+import { OK_BUTTON_LABELS } from '../walkLabels';
+import { ActionButton } from './ActionButton';
+
+interface CheckFooterProps {
+  walkType: Schemas['WalkType'];
+  result: Schemas['CheckResult'];
+  /** What `onNext` does, as user text; undefined disables it. */
+  nextStep: string | undefined;
+  onMarkOk: () => void;
+  onMarkIssue: () => void;
+  onNext: () => void;
+}
+
+export function CheckFooter(props: CheckFooterProps): ReactElement {
+  const { walkType, result, nextStep, onMarkOk, onMarkIssue, onNext } = props;
+  return (
+    <FooterBar>
+      <View className="flex-row gap-2.5">
+        {result !== 'issue' && (
+          <ActionButton label="Issue" variant="dangerTint" onPress={onMarkIssue} />
+        )}
+        {result === 'unchecked' ? (
+          <ActionButton
+            isMain
+            label={OK_BUTTON_LABELS[walkType]}
+            icon="checkmark"
+            variant="success"
+            onPress={onMarkOk}
+          />
+        ) : (
+          <ActionButton
+            isMain
+            label={[`${CHECK_RESULT_LABELS[result]} saved`, nextStep].filter(Boolean).join(' · ')}
+            isDisabled={nextStep === undefined}
+            onPress={onNext}
+          />
+        )}
+      </View>
+    </FooterBar>
+  );
+}

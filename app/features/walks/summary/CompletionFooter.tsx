@@ -1,0 +1,75 @@
+import { type ReactElement, useRef, useState } from 'react';
+
+import { getErrorMessage } from '@/api/errorMessages';
+import type { Schemas } from '@/api/types';
+import {
+  announceMessage,
+  Button,
+  ButtonRow,
+  ConfirmDialog,
+  FooterBar,
+  showToast,
+} from '@/components';
+import { useServices } from '@/context/ServicesContext';
+import { useEnqueue, useFailedItemCount } from '@/data';
+
+import { getCompletionPrompt } from './completionPrompt';
+
+interface CompletionFooterProps {
+  walk: Schemas['Walk'];
+  uncheckedCount: number;
+  onKeepWalking: () => void;
+  onCompleting: () => void;
+  onCompleted: () => void;
+}
+
+export function CompletionFooter(props: CompletionFooterProps): ReactElement {
+  const { walk, uncheckedCount, onKeepWalking, onCompleting, onCompleted } = props;
+  const { haptics } = useServices();
+  const enqueue = useEnqueue();
+  const failedCount = useFailedItemCount(walk.id).data ?? 0;
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const isCompleting = useRef(false);
+  const prompt = getCompletionPrompt(uncheckedCount, failedCount);
+
+  async function completeWalk(): Promise<void> {
+    if (isCompleting.current) return;
+    isCompleting.current = true;
+    setIsDialogOpen(false);
+    onCompleting();
+    try {
+      await enqueue(walk.facilityId, [{ kind: 'walk.complete', payload: { walkId: walk.id } }]);
+    } catch (error) {
+      isCompleting.current = false;
+      return showToast(`The walk is still open. ${getErrorMessage(error)}`, 'error');
+    }
+    haptics.play('success');
+    announceMessage('Walk completed');
+    onCompleted();
+  }
+
+  return (
+    <>
+      <FooterBar>
+        <ButtonRow>
+          <Button label="Keep walking" variant="neutral" onPress={onKeepWalking} />
+          <Button
+            label="Complete walk"
+            onPress={prompt ? () => setIsDialogOpen(true) : completeWalk}
+          />
+        </ButtonRow>
+      </FooterBar>
+      {prompt && (
+        <ConfirmDialog
+          {...prompt}
+          isOpen={isDialogOpen}
+          icon="warning-outline"
+          tone="amber"
+          confirmLabel="Complete"
+          onConfirm={completeWalk}
+          onCancel={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { Banner, Sheet } from '@/components';
+import { useFailedItemCount } from '@/data';
+import { isPaidButOverlocked } from '@/features/delinquency/overlockRules';
+import { statusTones } from '@/theme';
+import { formatCount } from '@/utils/plural';
+
+import { formatFailedChanges } from './completionPrompt';
+import { SummaryUnitRow } from './SummaryUnitRow';
+
+interface SummaryWarningsProps {
+  walkId: string;
+  /** The units of the walk. */
+  units: readonly Schemas['Unit'][];
+  uncheckedCount: number;
+}
+
+export function SummaryWarnings({
+  walkId,
+  units,
+  uncheckedCount,
+}: SummaryWarningsProps): ReactElement {
+  const navigation = useNavigation();
+  const failedCount = useFailedItemCount(walkId).data ?? 0;
+  const paidUnits = units.filter(isPaidButOverlocked);
+  return (
+    <>
+      {failedCount > 0 && (
+        <Banner
+          tone={statusTones.failed}
+          icon="alert-circle-outline"
+          message={formatFailedChanges(failedCount)}
+          trailingLabel="Review"
+          onPress={() => navigation.navigate('SyncStatus')}
+        />
+      )}
+      {paidUnits.length > 0 && <PaidButOverlockedWarning units={paidUnits} />}
+      {uncheckedCount > 0 && (
+        <Banner
+          tone="amber"
+          icon="warning-outline"
+          message={`${formatCount(uncheckedCount, 'unit is', 'units are')} not checked yet`}
+        />
+      )}
+    </>
+  );
+}
+
+function PaidButOverlockedWarning({ units }: Pick<SummaryWarningsProps, 'units'>): ReactElement {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Banner
+        tone={statusTones.overlocked}
+        icon="lock-closed-outline"
+        message={`${formatCount(units.length, 'paid unit is', 'paid units are')} still overlocked`}
+        trailingLabel="View"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Sheet
+        isOpen={isSheetOpen && isFocused}
+        title="Paid, still overlocked"
+        subtitle="These tenants can't get in."
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <View className="-mx-4">
+          {units.map((unit) => (
+            <SummaryUnitRow
+              key={unit.id}
+              unit={unit}
+              onPress={() => navigation.navigate('UnitDetail', { unitId: unit.id })}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}
