@@ -11,3 +11,5 @@ export const { buildFacility, sampleFacilities } =
 export const { startIdentityProvider } =
   requireDevModule<typeof import('../../dev/identity')>('identity');
 export const { startMailServer } = requireDevModule<typeof import('../../dev/mail')>('mail');
+export const { loadSampleWalks } =
+  requireDevModule<typeof import('../../dev/samples/loadSampleWalks')>('samples/loadSampleWalks');
