@@ -11,7 +11,8 @@ const MAX_RETRY_AFTER: TimeDelta = TimeDelta::hours(1);
 pub enum FmsError {
     #[error("the FMS request failed")]
     Transport(#[from] reqwest::Error),
-    #[error("the FMS is rate limiting requests for {retry_after_seconds} seconds")]
+    /// `retry_after_seconds` is 0 where the FMS names no delay.
+    #[error("the FMS is rate limiting requests (retry_after_seconds = {retry_after_seconds})")]
     RateLimited { retry_after_seconds: u32 },
     #[error("the FMS refused the configured credentials")]
     Unauthorized,

@@ -56,8 +56,15 @@ pub struct ActionOutcome {
     pub is_applied: bool,
     /// The reason for a rejection, shown to the user.
     pub message: Option<String>,
-    /// The unit after the action, where the FMS returns it.
-    pub unit: Option<FmsUnit>,
+    pub unit_refresh: Option<UnitRefresh>,
+}
+
+/// How the stored unit is brought up to date after an action.
+pub enum UnitRefresh {
+    /// The FMS returned the unit with its answer.
+    Record(FmsUnit),
+    /// The FMS has no call for one unit, so its facility is polled at once.
+    Poll,
 }
 
 impl ActionOutcome {
@@ -65,7 +72,7 @@ impl ActionOutcome {
         Self {
             is_applied: true,
             message: None,
-            unit: None,
+            unit_refresh: None,
         }
     }
 
@@ -73,7 +80,7 @@ impl ActionOutcome {
         Self {
             is_applied: false,
             message: Some(message.into()),
-            unit: None,
+            unit_refresh: None,
         }
     }
 }

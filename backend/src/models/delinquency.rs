@@ -5,6 +5,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::Permission;
+
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
 #[sqlx(type_name = "delinquency_action_type", rename_all = "camelCase")]
@@ -14,6 +16,16 @@ pub enum DelinquencyActionType {
     Visit,
     Overlock,
     RemoveOverlock,
+}
+
+impl DelinquencyActionType {
+    /// Returns the permission that taking or reading an action of this type requires.
+    pub fn get_permission(self) -> Permission {
+        match self {
+            Self::Call | Self::Letter | Self::Visit => Permission::Delinquency,
+            Self::Overlock | Self::RemoveOverlock => Permission::Overlock,
+        }
+    }
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
@@ -39,4 +51,38 @@ pub struct DelinquencyAction {
     pub author_id: Uuid,
     pub author_name: String,
     pub created_at: DateTime<Utc>,
+}
+
+#[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct OverlockRequest {
+    /// The client's UUID of the action; a repeated request returns the same action.
+    pub id: Uuid,
+    /// True applies an overlock; false removes it.
+    pub overlocked: bool,
+    /// Ignored unless this walk is stored and in progress.
+    pub walk_id: Option<Uuid>,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub enum FollowUpType {
+    Call,
+    Letter,
+    Visit,
+}
+
+#[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct FollowUpRequest {
+    /// The client's UUID of the action; a repeated request returns the same action.
+    pub id: Uuid,
+    #[serde(rename = "type")]
+    pub follow_up_type: FollowUpType,
+    /// 1 to 200 characters.
+    pub outcome: String,
+    /// Up to 2,000 characters, stored as a note that the action owns.
+    pub note: Option<String>,
+    /// Ignored unless this walk is stored and in progress.
+    pub walk_id: Option<Uuid>,
 }

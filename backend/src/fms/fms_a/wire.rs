@@ -3,7 +3,7 @@
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 
-use crate::fms::{ActionOutcome, FmsAction, FmsFacility, FmsGroup, FmsUnit};
+use crate::fms::{ActionOutcome, FmsAction, FmsFacility, FmsGroup, FmsUnit, UnitRefresh};
 use crate::models::{DelinquencyActionType, UnitStatus};
 
 #[derive(Serialize)]
@@ -131,7 +131,7 @@ impl From<Action> for ActionOutcome {
             Action::Rejected { unit, message } => (Self::rejected(message), unit),
         };
         Self {
-            unit: Some(unit.into()),
+            unit_refresh: Some(UnitRefresh::Record(unit.into())),
             ..outcome
         }
     }

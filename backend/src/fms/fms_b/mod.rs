@@ -9,7 +9,9 @@ use serde::de::IgnoredAny;
 use uuid::Uuid;
 
 use self::requests::{LedgerNote, Request};
-use super::{ActionOutcome, FmsAction, FmsConnector, FmsFacility, FmsResult, UnitListing};
+use super::{
+    ActionOutcome, FmsAction, FmsConnector, FmsFacility, FmsResult, UnitListing, UnitRefresh,
+};
 use crate::config::FmsConnection;
 use crate::models::DelinquencyActionType;
 
@@ -58,7 +60,10 @@ impl FmsConnector for FmsBConnector {
         };
         let response = self.call_method::<IgnoredAny>(&request).await?;
         if response.is_rejection() {
-            return Ok(ActionOutcome::rejected(response.message));
+            return Ok(ActionOutcome {
+                unit_refresh: Some(UnitRefresh::Poll),
+                ..ActionOutcome::rejected(response.message)
+            });
         }
         response.require_success()?;
         Ok(ActionOutcome::applied())

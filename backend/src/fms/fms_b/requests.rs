@@ -75,7 +75,10 @@ impl<Payload> Response<Payload> {
         match self.code {
             CODE_SUCCESS => Ok(()),
             CODE_INVALID_CREDENTIALS => Err(FmsError::Unauthorized),
-            CODE_NOT_FOUND | CODE_REJECTED | CODE_RATE_LIMITED => Err(FmsError::Refused(self.code)),
+            CODE_RATE_LIMITED => Err(FmsError::RateLimited {
+                retry_after_seconds: 0,
+            }),
+            CODE_NOT_FOUND | CODE_REJECTED => Err(FmsError::Refused(self.code)),
             code => Err(FmsError::InvalidResponse(format!(
                 "Code {code} is not in the contract"
             ))),

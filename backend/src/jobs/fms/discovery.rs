@@ -10,7 +10,7 @@ use crate::services::fms_import;
 use crate::state::AppState;
 
 pub(super) async fn run_loop(state: AppState, fms: Arc<FmsClient>, shutdown: CancellationToken) {
-    if let Err(error) = super::poll::schedule_immediate_polls(&state, &fms).await {
+    if let Err(error) = fms_import::schedule_immediate_polls(&state, &fms).await {
         tracing::error!(
             fms.connection_id,
             "scheduling the first polls failed: {error}"

@@ -1,6 +1,7 @@
 //! The jobs that talk to the FMS. Each connection has its own workers, so that an outage of one
 //! FMS delays no other.
 
+mod action_lookup;
 mod discovery;
 mod poll;
 mod task_push;
@@ -9,6 +10,7 @@ use std::sync::Arc;
 
 use tokio_util::sync::CancellationToken;
 
+pub use action_lookup::look_up_next_action;
 pub use discovery::discover_facilities;
 pub use poll::poll_next_facility;
 pub use task_push::push_next_task;
@@ -29,6 +31,13 @@ pub fn spawn_jobs(state: &AppState, shutdown: &CancellationToken) -> anyhow::Res
             for _ in 0..POLL_WORKER_COUNT {
                 spawn_worker("fms_poll", state, shutdown, &fms, poll_next_facility);
             }
+            spawn_worker(
+                "fms_action_lookup",
+                state,
+                shutdown,
+                &fms,
+                look_up_next_action,
+            );
             spawn_worker("fms_task_push", state, shutdown, &fms, push_next_task);
         }
     }

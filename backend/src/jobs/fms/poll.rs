@@ -40,35 +40,8 @@ pub async fn poll_next_facility(state: AppState, fms: Arc<FmsClient>) -> ApiResu
         }
         Err(PollError::Database(error)) => return Err(error.into()),
     };
-    sqlx::query!(
-        "UPDATE fms_polls
-         SET next_poll_at = $2
-         WHERE facility_id = $1",
-        poll.facility_id,
-        state.clock.now() + delay,
-    )
-    .execute(&state.pool)
-    .await?;
+    fms_import::schedule_poll(&state.pool, poll.facility_id, state.clock.now() + delay).await?;
     Ok(StepOutcome::Processed)
-}
-
-/// This also ends other instances' leases, which is safe: an import never stores an older record.
-pub(super) async fn schedule_immediate_polls(
-    state: &AppState,
-    fms: &FmsClient,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE fms_polls
-         SET next_poll_at = $3
-         FROM facilities f
-         WHERE f.id = facility_id AND f.org_id = $1 AND f.fms_connection_id = $2",
-        fms.org_id,
-        fms.connection_id,
-        state.clock.now(),
-    )
-    .execute(&state.pool)
-    .await?;
-    Ok(())
 }
 
 async fn claim_poll(state: &AppState, fms: &FmsClient) -> sqlx::Result<Option<Poll>> {
