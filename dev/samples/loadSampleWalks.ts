@@ -11,14 +11,11 @@ const BATCH_SIZE = 500;
 
 type CallApi = <ResponseBody>(path: string, body?: object) => Promise<ResponseBody>;
 
-async function listUnitIds(callApi: CallApi, groupId: string, page = 1): Promise<string[]> {
+async function listUnits(callApi: CallApi, groupId: string, page = 1): Promise<Schemas['Unit'][]> {
   const { units, hasMore } = await callApi<Schemas['UnitPage']>(
     `/groups/${groupId}/units?page=${page}`,
   );
-  return [
-    ...units.map(({ id }) => id),
-    ...(hasMore ? await listUnitIds(callApi, groupId, page + 1) : []),
-  ];
+  return hasMore ? [...units, ...(await listUnits(callApi, groupId, page + 1))] : units;
 }
 
 async function replayItems(
@@ -59,19 +56,30 @@ async function loadWalk(stack: Stack, walk: SampleWalk, photo: Blob): Promise<vo
   if (!facility) throw new Error(`Login "${walk.login}" has no facility "${walk.facilityName}"`);
   const groups = await callApi<Schemas['UnitGroup'][]>(`/facilities/${facility.id}/groups`);
   const groupIds = groups.slice(0, walk.groupCount).map(({ id }) => id);
-  const unitIds = (
-    await Promise.all(groupIds.map((groupId) => listUnitIds(callApi, groupId)))
-  ).flat();
+  const units = (await Promise.all(groupIds.map((groupId) => listUnits(callApi, groupId)))).flat();
 
   const walkId = randomUUID();
   const items = buildWalkItems(walk, {
     walkId,
     timezone: facility.timezone,
     groupIds: walk.groupCount ? groupIds : [],
-    unitIds,
+    unitIds: units.map(({ id }) => id),
   });
-  await replayItems(callApi, facility.id, items);
+  await replayItems(
+    callApi,
+    facility.id,
+    items.filter(({ kind }) => kind !== 'walk.complete'),
+  );
   await uploadPhotos(callApi, items, photo);
+  for (const { unitNumber, route, body } of walk.fmsActions ?? []) {
+    const unit = units.find(({ number }) => number === unitNumber);
+    await callApi(`/units/${unit?.id}/${route}`, { id: randomUUID(), walkId, ...body });
+  }
+  await replayItems(
+    callApi,
+    facility.id,
+    items.filter(({ kind }) => kind === 'walk.complete'),
+  );
   // The API always completes a walk at the current time, so it cannot create earlier days.
   await stack.query('UPDATE walks SET completed_at = device_completed_at WHERE id = $1', [walkId]);
   if (walk.reportRecipient) {

@@ -18,6 +18,7 @@ export interface SampleWalk {
   groupCount?: number;
   uncheckedCount?: number;
   issues: SampleIssue[];
+  fmsActions?: { unitNumber: string; route: 'overlock' | 'delinquency'; body: object }[];
   reportRecipient?: string;
 }
 
@@ -73,6 +74,14 @@ export const SAMPLE_WALKS: SampleWalk[] = [
     facilityName: 'Cedar Park',
     daysAgo: 1,
     uncheckedCount: 3,
+    fmsActions: [
+      { unitNumber: '433', route: 'overlock', body: { overlocked: true } },
+      {
+        unitNumber: '305',
+        route: 'delinquency',
+        body: { type: 'call', outcome: 'Promised to pay on Friday' },
+      },
+    ],
     reportRecipient: 'owner@example.com',
     issues: [
       {
