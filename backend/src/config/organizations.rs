@@ -9,8 +9,9 @@ use serde::Deserialize;
 use super::checklists::{ChecklistTable, resolve_checklists};
 use super::environment::read_named_secret;
 use super::fms_connections::{FmsConnection, FmsConnectionTable, resolve_connections};
-use super::validation::{require_id, require_secure_url, require_text, require_unique};
+use super::validation::{require_id, require_secure_url, require_unique};
 use crate::models::ChecklistTemplate;
+use crate::services::text::validate_text;
 
 const MAX_NAME_LENGTH: usize = 255;
 
@@ -100,11 +101,11 @@ fn resolve_organization(table: OrganizationTable) -> anyhow::Result<Organization
         ("claims.permissions", &table.claims.permissions),
         ("claims.facilities", &table.claims.facilities),
     ] {
-        require_text(setting, value, MAX_NAME_LENGTH)?;
+        validate_text(setting, value, 1..=MAX_NAME_LENGTH)?;
     }
     Ok(Organization {
         id: table.id,
-        name: table.name,
+        name: table.name.trim().into(),
         sso_enabled: table.sso_enabled,
         email_domains: table
             .email_domains

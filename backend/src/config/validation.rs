@@ -15,14 +15,6 @@ pub fn parse_setting<T: FromStr>(setting: &str, value: &str, example: &str) -> a
         .with_context(|| format!("{setting} is {value:?}; expected a value such as {example:?}"))
 }
 
-pub fn require_text(setting: &str, value: &str, max_length: usize) -> anyhow::Result<()> {
-    ensure!(
-        !value.trim().is_empty() && value.chars().count() <= max_length,
-        "{setting} is {value:?}; expected 1 to {max_length} characters"
-    );
-    Ok(())
-}
-
 /// An id is stored in the database, so an invisible difference would start a separate record.
 pub fn require_id(id: &str) -> anyhow::Result<()> {
     let is_allowed =

@@ -4,20 +4,13 @@ use utoipa::openapi::path::Operation;
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa::openapi::{Content, OpenApi, Ref, ResponseBuilder};
 
-use crate::models::*;
+use crate::models::ErrorBody;
 
 #[derive(utoipa::OpenApi)]
 #[openapi(
     info(title = "Latchwalk API"),
     security(("bearer" = [])),
-    components(schemas(
-        ErrorBody,
-        FacilityVersionEvent,
-        ReplayRequest,
-        ReplayResponse,
-        PhotoUploadResponse,
-        ChangesPage
-    ))
+    components(schemas(ErrorBody))
 )]
 pub struct ApiDocument;
 

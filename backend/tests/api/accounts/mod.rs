@@ -1,1 +1,10 @@
-
+mod cleanup;
+mod configuration;
+mod facilities;
+mod job_loop;
+mod live;
+mod middleware;
+mod rate_limits;
+mod sessions;
+mod sign_in;
+mod units;

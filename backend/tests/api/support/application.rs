@@ -5,7 +5,7 @@ use latchwalk_server::server::serve_requests;
 use latchwalk_server::state::AppState;
 use reqwest::{Method, RequestBuilder, StatusCode};
 use serde_json::Value;
-use sqlx::PgPool;
+use sqlx::{AssertSqlSafe, PgPool};
 use tempfile::TempDir;
 use tokio::net::TcpListener;
 use tokio_util::sync::CancellationToken;
@@ -23,6 +23,14 @@ pub struct TestApp {
 pub struct JsonResponse {
     pub status: StatusCode,
     pub body: Value,
+}
+
+impl JsonResponse {
+    /// Returns the status and the error code, which is empty where the body is not an error.
+    pub fn get_error(&self) -> (u16, &str) {
+        let code = self.body["error"]["code"].as_str();
+        (self.status.as_u16(), code.unwrap_or_default())
+    }
 }
 
 impl TestApp {
@@ -52,10 +60,13 @@ impl TestApp {
         }
     }
 
+    pub fn build_anonymous_request(&self, method: Method, path: &str) -> RequestBuilder {
+        let url = format!("{}{path}", self.base_url);
+        self.state.http_client.request(method, url)
+    }
+
     pub fn build_request(&self, user: &TestUser, method: Method, path: &str) -> RequestBuilder {
-        self.state
-            .http_client
-            .request(method, format!("{}{path}", self.base_url))
+        self.build_anonymous_request(method, path)
             .bearer_auth(&user.token)
     }
 
@@ -66,6 +77,23 @@ impl TestApp {
     pub async fn post_json(&self, user: &TestUser, path: &str, body: &Value) -> JsonResponse {
         send_request(self.build_request(user, Method::POST, path).json(body)).await
     }
+
+    pub async fn sign_out(&self, user: &TestUser) {
+        let request = self.build_request(user, Method::POST, "/auth/sign-out");
+        request.send().await.unwrap().error_for_status().unwrap();
+    }
+
+    pub async fn execute_sql(&self, statements: &'static str) {
+        sqlx::raw_sql(statements)
+            .execute(&self.state.pool)
+            .await
+            .unwrap();
+    }
+
+    pub async fn count_table_rows(&self, table: &str) -> i64 {
+        let query = sqlx::query_scalar(AssertSqlSafe(format!("SELECT count(*) FROM {table}")));
+        query.fetch_one(&self.state.pool).await.unwrap()
+    }
 }
 
 pub async fn send_request(request: RequestBuilder) -> JsonResponse {
@@ -74,4 +102,10 @@ pub async fn send_request(request: RequestBuilder) -> JsonResponse {
         status: response.status(),
         body: response.json().await.unwrap(),
     }
+}
+
+/// Returns `field` of each element of a JSON array.
+pub fn collect_field(array: &Value, field: &str) -> Vec<Value> {
+    let elements = array.as_array().unwrap().iter();
+    elements.map(|element| element[field].clone()).collect()
 }

@@ -1,5 +1,6 @@
 use latchwalk_server::models::Permissions;
 use latchwalk_server::services::auth::{sessions, tokens};
+use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::{ORG_ID, TestApp};
@@ -21,6 +22,14 @@ pub struct TestFacility {
     pub code: String,
     pub group_id: Uuid,
     pub unit_ids: Vec<Uuid>,
+}
+
+/// Starts the application with one facility and a user who has every permission there.
+pub async fn start_with_user(pool: PgPool, unit_count: i32) -> (TestApp, TestFacility, TestUser) {
+    let app = TestApp::start(pool).await;
+    let facility = app.create_facility(unit_count).await;
+    let user = app.create_user(&facility, ALL_PERMISSIONS).await;
+    (app, facility, user)
 }
 
 impl TestApp {
@@ -76,6 +85,17 @@ impl TestApp {
         .await
         .unwrap();
         self.create_session(id).await
+    }
+
+    pub async fn assign_facilities(&self, user: &TestUser, facilities: &[&TestFacility]) {
+        sqlx::query("UPDATE users SET facility_codes = $2 WHERE id = $1")
+            .bind(user.id)
+            .bind(Vec::from_iter(
+                facilities.iter().map(|facility| facility.code.as_str()),
+            ))
+            .execute(&self.state.pool)
+            .await
+            .unwrap();
     }
 
     /// Signs an existing user in on another device.
