@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { getErrorMessage } from '@/api/errorMessages';
+import { ErrorState, Skeleton } from '@/components';
+import { type CachedQueryResult, useSyncStatus } from '@/data';
+
+interface QueryFallbackProps {
+  query: Pick<CachedQueryResult<unknown>, 'error' | 'isFetching' | 'refetch'>;
+  /** Completes "Connect to load …". */
+  subject: string;
+}
+
+/** The loading, offline and error states of a query that has no cached data. */
+export function QueryFallback({ query, subject }: QueryFallbackProps): ReactElement {
+  const isOffline = useSyncStatus((status) => status.isOffline);
+  if (!query.error) return <Skeleton />;
+  return (
+    <ErrorState
+      isOffline={isOffline}
+      message={
+        isOffline
+          ? `Connect to load ${subject}. After that it stays on this phone.`
+          : getErrorMessage(query.error)
+      }
+      isRetrying={query.isFetching}
+      onRetry={() => void query.refetch()}
+    />
+  );
+}

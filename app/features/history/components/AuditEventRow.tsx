@@ -1,0 +1,42 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { IconBadge, ListRow, Text } from '@/components';
+import { useFacility } from '@/context/FacilityContext';
+import { formatTimestamp } from '@/utils/dates';
+
+import { describeAuditEvent } from '../auditDescriptions';
+import { hasSyncDelay } from '../walkTimes';
+
+interface AuditEventRowProps {
+  event: Schemas['AuditEvent'];
+  walk: Schemas['Walk'];
+  scope: string;
+}
+
+export const AuditEventRow = memo(function AuditEventRow({
+  event,
+  walk,
+  scope,
+}: AuditEventRowProps): ReactElement {
+  const { timezone } = useFacility();
+  const { title, detail, icon, tone } = describeAuditEvent(event, scope);
+  const time = formatTimestamp(event.deviceAt, timezone, walk.startedAt);
+  const details = [
+    detail,
+    event.userId !== walk.userId && event.userName,
+    hasSyncDelay(event.deviceAt, event.at) &&
+      `Synced at ${formatTimestamp(event.at, timezone, event.deviceAt)}`,
+  ].filter(Boolean);
+  return (
+    <View accessible role="listitem" aria-label={[time, title, ...details].join(', ')}>
+      <ListRow
+        title={title}
+        subtitle={details.join(' · ')}
+        leading={<IconBadge icon={icon} tone={tone} size={36} />}
+        trailing={<Text variant="caption">{time}</Text>}
+      />
+    </View>
+  );
+});
