@@ -7,9 +7,17 @@ import { requestJson } from '../http/requestJson';
 
 export const APP_REDIRECT_URL = 'latchwalk://sign-in';
 
+/** Creates a `fetch` with its own cookie jar. */
+export function createBrowserFetch(): typeof fetch {
+  return withCookies(fetch);
+}
+
 /** Does what the browser does on the provider's page, and returns the URL that opens the app. */
-export async function authorizeLogin(authorizationUrl: string, login: string): Promise<string> {
-  const fetchWithCookies = withCookies(fetch);
+export async function authorizeLogin(
+  authorizationUrl: string,
+  login: string,
+  fetchWithCookies = createBrowserFetch(),
+): Promise<string> {
   let url = new URL(authorizationUrl);
   while (url.protocol === 'http:') {
     const loginForm = url.pathname.startsWith('/interaction/') && {
@@ -30,7 +38,11 @@ export async function authorizeLogin(authorizationUrl: string, login: string): P
 }
 
 /** Obtains a session through the real sign-in flow. */
-export async function signIn(apiUrl: string, login: string): Promise<Schemas['SessionGrant']> {
+export async function signIn(
+  apiUrl: string,
+  login: string,
+  authorize = authorizeLogin,
+): Promise<Schemas['SessionGrant']> {
   const codeVerifier = randomBytes(32).toString('hex');
   const codeChallenge = createHash('sha256').update(codeVerifier).digest('hex');
   const { authorizationUrl } = await requestJson<Schemas['SsoStartResponse']>(
@@ -39,6 +51,6 @@ export async function signIn(apiUrl: string, login: string): Promise<Schemas['Se
       body: { redirectUri: APP_REDIRECT_URL, codeChallenge },
     },
   );
-  const code = new URL(await authorizeLogin(authorizationUrl, login)).searchParams.get('code');
+  const code = new URL(await authorize(authorizationUrl, login)).searchParams.get('code');
   return requestJson(`${apiUrl}/auth/sso/complete`, { body: { code, codeVerifier } });
 }

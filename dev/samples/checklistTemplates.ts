@@ -1,33 +1,15 @@
-import type { Schemas } from '../../app/api/types';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
-export const CHECKLIST_TEMPLATES: Schemas['ChecklistTemplate'][] = [
-  {
-    id: 'lock-check',
-    name: 'Lock check',
-    items: [
-      { id: 'lock', label: 'Correct lock', required: true },
-      { id: 'latch', label: 'Latch fully closed', required: true },
-      { id: 'tampering', label: 'No sign of tampering', required: false },
-    ],
-  },
-  {
-    id: 'vacant-unit',
-    name: 'Vacant unit check',
-    items: [
-      { id: 'door', label: 'Door rolls freely', required: true },
-      { id: 'lock', label: 'Correct lock', required: true },
-      { id: 'floor', label: 'Swept and dry', required: false },
-    ],
-  },
-  {
-    id: 'move-out',
-    name: 'Move-out inspection',
-    items: [
-      { id: 'empty', label: 'Unit is empty', required: true },
-      { id: 'lock', label: 'Tenant lock removed', required: true },
-      { id: 'damage', label: 'No damage to door, walls or floor', required: true },
-      { id: 'pests', label: 'No pests or leaks', required: true },
-      { id: 'light', label: 'Light works', required: false },
-    ],
-  },
-];
+import { parse } from 'smol-toml';
+
+import type { Schemas } from '../../app/api/types';
+import { BACKEND_DIRECTORY } from '../stack/paths';
+
+type ExampleConfig = { organizations: [{ checklist_templates: Schemas['ChecklistTemplate'][] }] };
+
+const exampleText = readFileSync(path.join(BACKEND_DIRECTORY, 'latchwalk.example.toml'), 'utf8');
+
+/** The checklists of the example configuration that operators start from. */
+export const CHECKLIST_TEMPLATES = (parse(exampleText) as ExampleConfig).organizations[0]
+  .checklist_templates;

@@ -46,7 +46,7 @@ export interface Stack extends Pick<FmsSimulators, 'fmsA' | 'fmsB'> {
   backend: BackendProcess;
   identity: IdentityProvider;
   mail: MailServer;
-  signIn: (login: string) => Promise<Schemas['SessionGrant']>;
+  signIn: (login: string, authorize?: typeof authorizeLogin) => Promise<Schemas['SessionGrant']>;
   authorize: typeof authorizeLogin;
   query: <Row extends QueryResultRow>(sql: string, parameters?: unknown[]) => Promise<Row[]>;
   stop: () => Promise<void>;
@@ -140,7 +140,7 @@ export async function startServices(options: ServiceOptions): Promise<Stack> {
     fmsA: fms.fmsA,
     fmsB: fms.fmsB,
     fmsControlUrl: fms.controlUrl,
-    signIn: (login) => signIn(apiUrl, login),
+    signIn: (login, authorize) => signIn(apiUrl, login, authorize),
     authorize: authorizeLogin,
     query: (sql, parameters) => queryDatabase(databaseUrl, sql, parameters),
     stop: stopServices,

@@ -13,3 +13,5 @@ export const { startIdentityProvider } =
 export const { startMailServer } = requireDevModule<typeof import('../../dev/mail')>('mail');
 export const { loadSampleWalks } =
   requireDevModule<typeof import('../../dev/samples/loadSampleWalks')>('samples/loadSampleWalks');
+export const { createBrowserFetch } =
+  requireDevModule<typeof import('../../dev/identity/signIn')>('identity/signIn');
