@@ -5,6 +5,10 @@ use std::ops::RangeInclusive;
 use crate::error::{ApiError, ApiResult};
 use crate::models::ErrorCode;
 
+pub const MAX_NOTE_LENGTH: usize = 2_000;
+pub const MAX_TITLE_LENGTH: usize = 120;
+pub const MAX_DESCRIPTION_LENGTH: usize = 2_000;
+
 /// Returns `value` trimmed. Its length is counted in code points, as in the app.
 pub fn validate_text<'a>(
     field: &str,

@@ -9,9 +9,7 @@ use super::references::require_same_record;
 use crate::error::ApiResult;
 use crate::models::{AuditAction, NoteAdd};
 use crate::services::facility_transaction::FacilityTransaction;
-use crate::services::text::validate_text;
-
-const MAX_NOTE_LENGTH: usize = 2_000;
+use crate::services::text::{MAX_NOTE_LENGTH, validate_text};
 
 pub async fn add_note(
     batch: &mut Batch,

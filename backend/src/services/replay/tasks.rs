@@ -13,10 +13,7 @@ use crate::models::{
     AuditAction, AuditDetails, ErrorCode, Owner, Permission, TaskComplete, TaskCreate, TaskState,
 };
 use crate::services::audit::NewAuditEvent;
-use crate::services::text::validate_text;
-
-const MAX_TITLE_LENGTH: usize = 120;
-const MAX_DESCRIPTION_LENGTH: usize = 2_000;
+use crate::services::text::{MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH, validate_text};
 
 pub async fn create_task(
     batch: &mut Batch,

@@ -108,3 +108,13 @@ pub fn build_report_setting_update(recipients: &[&str]) -> Value {
     let payload = json!({ "autoEmail": true, "recipients": recipients });
     build_item("reportSetting.update", payload)
 }
+
+/// Builds a check, a note and a photo for one unit.
+pub fn build_unit_items(walk_id: Uuid, unit_id: Uuid) -> [Value; 3] {
+    let owner = build_unit_owner(walk_id, unit_id);
+    [
+        build_unit_check(walk_id, unit_id, "issue"),
+        build_note_add(&owner, "Door bent"),
+        build_photo_add(Uuid::new_v4(), &owner),
+    ]
+}
