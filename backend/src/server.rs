@@ -46,9 +46,14 @@ pub async fn run_server(config: Config) -> anyhow::Result<()> {
     tracing::info!("shutting down");
     shutdown.cancel();
     tasks.close();
-    tokio::time::timeout(SHUTDOWN_TIMEOUT, tasks.wait())
-        .await
-        .with_context(|| format!("work was still in progress after {SHUTDOWN_TIMEOUT:?}"))
+    match tokio::time::timeout(SHUTDOWN_TIMEOUT, tasks.wait()).await {
+        Ok(()) => tracing::info!("all work has finished"),
+        // Devices resend their requests, and another instance takes over a job when its lease ends.
+        Err(_) => {
+            tracing::warn!("abandoning the work still in progress after {SHUTDOWN_TIMEOUT:?}")
+        }
+    }
+    Ok(())
 }
 
 pub async fn serve_requests(

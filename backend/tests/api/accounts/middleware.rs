@@ -57,6 +57,25 @@ async fn error_response_is_not_cacheable(
     assert_eq!(response.unwrap().headers()["cache-control"], "no-store");
 }
 
+#[rstest]
+#[case::at_the_limit(256 * 1024, (400, "invalid_request"))]
+#[case::past_the_limit(256 * 1024 + 1, (413, "payload_too_large"))]
+#[sqlx::test]
+async fn default_body_limit_is_256_kib(
+    #[case] byte_count: usize,
+    #[case] expected: (u16, &str),
+    #[ignore] pool: PgPool,
+) {
+    let app = TestApp::start(pool).await;
+    let request = app
+        .build_anonymous_request(Method::POST, "/auth/sso/complete")
+        .header("Content-Type", "application/json");
+
+    let response = send_request(request.body(" ".repeat(byte_count))).await;
+
+    assert_eq!(response.get_error(), expected);
+}
+
 #[sqlx::test]
 async fn unit_page_is_compressed(pool: PgPool) {
     let (app, facility, user) = start_with_user(pool, 50).await;
