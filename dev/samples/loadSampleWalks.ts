@@ -91,8 +91,8 @@ async function loadWalk(stack: Stack, walk: SampleWalk, photo: Blob): Promise<vo
 }
 
 /** Sends the sample walks through the API, unless the database already has a walk. */
-export async function loadSampleWalks(stack: Stack): Promise<void> {
+export async function loadSampleWalks(stack: Stack, walks = SAMPLE_WALKS): Promise<void> {
   if ((await stack.query('SELECT FROM walks LIMIT 1')).length > 0) return;
   const photo = drawDoorPhoto();
-  for (const walk of SAMPLE_WALKS) await loadWalk(stack, walk, photo);
+  for (const walk of walks) await loadWalk(stack, walk, photo);
 }

@@ -21,7 +21,13 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
   }
 
   try {
-    const stack = await startServices({ ...options, databaseUrl: database.url, dataDirectory });
+    const stack = await startServices({
+      ...options,
+      databaseUrl: database.url,
+      dataDirectory,
+      // Parallel tests share PostgreSQL's default of 100 connections.
+      environment: { LATCHWALK_DATABASE_POOL_SIZE: '5', ...options.environment },
+    });
     return { ...stack, stop: () => stack.stop().then(deleteData) };
   } catch (error) {
     await deleteData();
