@@ -11,7 +11,6 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   const isStacked = useIsLargeText();
   return (
     <ButtonRowContext value>
-      {' '}
       <View className={clsx('gap-3 self-stretch', !isStacked && 'flex-row')}>
         {Children.map(
           children,

@@ -22,6 +22,7 @@ interface ConfirmDialogProps {
   confirmVariant?: ButtonVariant;
   cancelLabel?: string;
   isLoading?: boolean;
+  isConfirmDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
   /** Shown between the message and the buttons. */
@@ -38,6 +39,7 @@ export function ConfirmDialog({
   confirmVariant = tone === 'red' ? 'danger' : 'primary',
   cancelLabel = 'Cancel',
   isLoading = false,
+  isConfirmDisabled = false,
   onConfirm,
   onCancel,
   children,
@@ -54,6 +56,7 @@ export function ConfirmDialog({
           <View
             role="alertdialog"
             aria-modal
+            aria-label={title}
             className="w-full max-w-dialog gap-4 rounded-dialog bg-surface p-5"
           >
             <View className="items-center gap-2 pt-1">
@@ -72,6 +75,7 @@ export function ConfirmDialog({
                 label={confirmLabel}
                 variant={confirmVariant}
                 isLoading={isLoading}
+                isDisabled={isConfirmDisabled}
                 onPress={onConfirm}
               />
             </ButtonRow>

@@ -43,11 +43,8 @@ export function ProgressBar({
     >
       {segments
         .filter((segment) => segment.value > 0)
-        .map((segment) => (
-          <View
-            key={segment.color}
-            style={{ flexGrow: segment.value, minWidth: 4, backgroundColor: colors[segment.color] }}
-          />
+        .map(({ color, value: flexGrow }) => (
+          <View key={color} style={{ flexGrow, minWidth: 4, backgroundColor: colors[color] }} />
         ))}
       {value < total && <View style={{ flexGrow: total - value }} />}
     </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, Header, IconButton, Screen, ScreenScroll } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
+import { useCurrentTime } from '@/context/useCurrentTime';
 import { useUserData } from '@/context/UserDataContext';
 import { useFacilityDownload, useUnits } from '@/data';
 import { SyncBanner } from '@/features/syncStatus/SyncBanner';
@@ -10,11 +11,10 @@ import { WalkCard } from '@/features/walks/WalkCard';
 import { statusTones } from '@/theme';
 import { formatTimestamp } from '@/utils/dates';
 
-import { FirstDownloadState } from './components/FirstDownloadState';
+import { FirstDownloadState } from './FirstDownloadState';
 import { HomeTiles } from './components/HomeTiles';
 import { OccupancyCard } from './components/OccupancyCard';
 import { formatStaleFmsWarning } from './facilityLabels';
-import { useCurrentTime } from './useCurrentTime';
 
 export function FacilityHomeScreen(): ReactElement {
   const navigation = useNavigation();

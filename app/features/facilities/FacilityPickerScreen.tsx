@@ -12,6 +12,7 @@ import {
   SearchField,
 } from '@/components';
 import { useFacilitySelection } from '@/context/FacilityContext';
+import { useCurrentTime } from '@/context/useCurrentTime';
 import { useUserData } from '@/context/UserDataContext';
 import { useFacilities } from '@/data';
 import { SyncBanner } from '@/features/syncStatus/SyncBanner';
@@ -20,7 +21,6 @@ import { matchesSearch } from '@/utils/search';
 
 import { FacilityCard } from './components/FacilityCard';
 import { NoFacilitiesState } from './components/NoFacilitiesState';
-import { useCurrentTime } from './useCurrentTime';
 
 export function FacilityPickerScreen({
   navigation,

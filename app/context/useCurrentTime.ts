@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@/context/ServicesContext';
+import { useServices } from './ServicesContext';
 
 const UPDATE_INTERVAL_MS = 60_000;
 
