@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import type { Duplex } from 'node:stream';
 
 import { parse as parseCookies } from 'cookie';
 import express from 'express';
@@ -41,7 +42,7 @@ function forwardAuthorization(
 }
 
 /** Serves the browser preview and the API from one origin, so that the backend needs no CORS. */
-export function startPreviewServer(options: PreviewServerOptions): Promise<PreviewServer> {
+export async function startPreviewServer(options: PreviewServerOptions): Promise<PreviewServer> {
   const { port, backendUrl, app } = options;
   const server = express();
 
@@ -70,5 +71,19 @@ export function startPreviewServer(options: PreviewServerOptions): Promise<Previ
       : express.static(app.bundleDirectory, { dotfiles: 'allow' }),
   );
 
-  return listen(server, { port });
+  const httpServer = await listen(server, { port });
+  // Closing a server waits for its upgraded sockets, but does not end them.
+  const upgradedSockets = new Set<Duplex>();
+  httpServer.server.on('upgrade', (_request, socket) => {
+    upgradedSockets.add(socket);
+    socket.on('close', () => upgradedSockets.delete(socket));
+  });
+
+  return {
+    url: httpServer.url,
+    stop() {
+      upgradedSockets.forEach((socket) => socket.destroy());
+      return httpServer.stop();
+    },
+  };
 }

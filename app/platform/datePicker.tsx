@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { startOfDay } from 'date-fns';
+import { endOfDay, startOfDay } from 'date-fns';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
@@ -9,7 +9,8 @@ import type { DatePickerProps, DatePickerService } from './types';
 
 interface NativePickerProps {
   value: Date;
-  minimumDate: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
   onValueChange(event: unknown, date: Date): void;
   onDismiss(): void;
 }
@@ -17,12 +18,14 @@ interface NativePickerProps {
 function toNativeProps({
   date,
   minimumDate,
+  maximumDate,
   onPick,
   onDismiss,
 }: DatePickerProps): NativePickerProps {
   return {
     value: toLocalNoon(date),
-    minimumDate: startOfDay(toLocalNoon(minimumDate)),
+    minimumDate: minimumDate ? startOfDay(toLocalNoon(minimumDate)) : undefined,
+    maximumDate: maximumDate ? endOfDay(toLocalNoon(maximumDate)) : undefined,
     onValueChange: (_event, pickedDate) => onPick(fromLocalDate(pickedDate)),
     onDismiss,
   };

@@ -163,7 +163,8 @@ export interface LibraryService {
 /** Dates are `YYYY-MM-DD` strings. */
 export interface DatePickerProps {
   date: string;
-  minimumDate: string;
+  minimumDate?: string;
+  maximumDate?: string;
   onPick(date: string): void;
   onDismiss(): void;
 }

@@ -9,14 +9,19 @@ const INPUT_STYLE = {
   borderRadius: 12,
 };
 
-function Picker({ date, minimumDate, onPick }: DatePickerProps): ReactElement {
+function Picker({
+  date,
+  minimumDate,
+  maximumDate = '9999-12-31',
+  onPick,
+}: DatePickerProps): ReactElement {
   return (
     <input
       type="date"
       aria-label="Date picker"
       defaultValue={date}
       min={minimumDate}
-      max="9999-12-31"
+      max={maximumDate}
       style={INPUT_STYLE}
       onChange={({ target }) => target.value !== '' && onPick(target.value)}
     />

@@ -17,11 +17,10 @@ export async function openSettings(): Promise<void> {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
-function Preview({ ref, isTorchOn, onReady }: CameraPreviewProps): ReactElement {
+function Preview({ ref, onReady }: CameraPreviewProps): ReactElement {
   const [uri] = useState(() => drawSampleImage(0));
   useImperativeHandle(ref, () => ({ takePicture: async () => uri }));
-  const style = [StyleSheet.absoluteFill, isTorchOn && { filter: 'brightness(1.2)' }];
-  return <Image source={{ uri }} style={style} onLoad={onReady} />;
+  return <Image source={{ uri }} style={StyleSheet.absoluteFill} onLoad={onReady} />;
 }
 
 export const camera: CameraService = {

@@ -1,0 +1,56 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { Banner, Spinner } from '@/components';
+import type { ImageSize } from '@/platform/types';
+import { fitWithin } from '@/utils/imageSize';
+
+import type { DisplayPhoto } from '../types';
+import { usePhotoImage } from '../usePhotoImage';
+
+/** Shows the thumbnail until the full-size image has loaded over it. */
+export function PhotoPage({
+  photo,
+  bounds,
+}: {
+  photo: DisplayPhoto;
+  bounds: ImageSize;
+}): ReactElement {
+  const thumbnail = usePhotoImage(photo, 'thumbnail');
+  const fullSize = usePhotoImage(photo);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const markLoaded = useCallback(() => setIsLoaded(true), []);
+  const unavailableMessage = photo.storagePath
+    ? 'Connect to see this photo in full size.'
+    : "This photo hasn't been uploaded yet.";
+
+  return (
+    <View
+      accessibilityIgnoresInvertColors
+      className="items-center justify-center"
+      style={fitWithin(photo, bounds)}
+    >
+      {thumbnail.source ? (
+        <Image source={thumbnail.source} style={StyleSheet.absoluteFill} />
+      ) : null}
+      {fullSize.source ? (
+        <Image
+          testID="full-size-photo"
+          source={fullSize.source}
+          // Android would decode a local file at the view's size, which blurs it when zoomed.
+          resizeMethod="scale"
+          onLoad={markLoaded}
+          onError={fullSize.onError}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+      {fullSize.source === null ? (
+        <View className="w-72">
+          <Banner tone="gray" icon="cloud-offline-outline" message={unavailableMessage} />
+        </View>
+      ) : (
+        !isLoaded && <Spinner size="large" color="on-solid" label="Loading photo" />
+      )}
+    </View>
+  );
+}
