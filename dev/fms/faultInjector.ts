@@ -37,6 +37,8 @@ const SLOW_RESPONSE_DELAY_MS = 30_000;
 
 export class FaultInjector {
   activeFault: Fault | null = null;
+  /** The number of requests that the active fault has affected. */
+  affectedRequestCount = 0;
   private scope: RequestScope = {};
   private readonly delayedSends = new Set<() => void>();
 
@@ -44,17 +46,17 @@ export class FaultInjector {
   setFault(fault: Fault | null, scope: RequestScope = {}): void {
     this.activeFault = fault;
     this.scope = scope;
+    this.affectedRequestCount = 0;
     this.delayedSends.forEach((send) => send());
   }
 
-  getFault(request: RequestScope): Fault | null {
+  /** Returns the fault that applies to `request`, and counts the request if there is one. */
+  matchRequest(request: RequestScope): Fault | null {
     const { facilityCode = request.facilityCode, operation = request.operation } = this.scope;
     const isInScope = facilityCode === request.facilityCode && operation === request.operation;
-    return isInScope ? this.activeFault : null;
-  }
-
-  countDelayedResponses(): number {
-    return this.delayedSends.size;
+    if (!isInScope || this.activeFault === null) return null;
+    this.affectedRequestCount += 1;
+    return this.activeFault;
   }
 
   sendBody(response: Response, body: string, fault: Fault | null): void {

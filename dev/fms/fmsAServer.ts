@@ -26,7 +26,7 @@ export function createFmsAServer(store: FmsStore, faults: FaultInjector, apiKey:
 
   function createRoute(operation: Operation): (request: FmsARequest, response: Response) => void {
     return (request, response) => {
-      const fault = faults.getFault({ operation, facilityCode: request.params.code });
+      const fault = faults.matchRequest({ operation, facilityCode: request.params.code });
       const { status, body } = runOperation(operation, request, fault);
       if (status === 429) response.set('Retry-After', String(RETRY_AFTER_SECONDS));
       faults.sendBody(response.status(status).type('json'), JSON.stringify(body), fault);

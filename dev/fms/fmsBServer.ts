@@ -101,7 +101,7 @@ export function createFmsBServer(
   return express().post('/service', express.text({ type: 'text/xml' }), ({ body }, response) => {
     const request: XmlRequest = parser.parse(body).Request;
     const operation = methods[request.Method]?.operation;
-    const fault = faults.getFault({ operation, facilityCode: request.SiteCode });
+    const fault = faults.matchRequest({ operation, facilityCode: request.SiteCode });
     if (fault === 'down') {
       response.sendStatus(503);
       return;
