@@ -10,3 +10,7 @@ export function isPaidButOverlocked(unit: LockFacts): boolean {
 export function isPastDueWithoutOverlock(unit: LockFacts): boolean {
   return unit.delinquent === true && !unit.overlocked;
 }
+
+export function isOverlockAction({ type }: Pick<Schemas['DelinquencyAction'], 'type'>): boolean {
+  return type === 'overlock' || type === 'removeOverlock';
+}

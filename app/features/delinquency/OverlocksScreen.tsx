@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { ContentColumn, Header, Screen } from '@/components';
+import { useFacility } from '@/context/FacilityContext';
+import { useServices } from '@/context/ServicesContext';
+import { FallbackScreen } from '@/features/units/FallbackScreen';
+import { IncompleteDownloadBanner } from '@/features/units/IncompleteDownloadBanner';
+import { useFacilityUnits } from '@/features/units/useFacilityUnits';
+import { formatTimestamp } from '@/utils/dates';
+
+import { ActionStateBanner } from './components/ActionStateBanner';
+import { OverlockDialog } from './components/OverlockDialog';
+import { OverlockList } from './components/OverlockList';
+import { OverlockListNotice } from './components/OverlockListNotice';
+import { useOverlockFlow } from './useOverlockFlow';
+
+export function OverlocksScreen(): ReactElement {
+  const { fmsSyncedAt, timezone } = useFacility();
+  const { clock } = useServices();
+  const facilityUnits = useFacilityUnits();
+  const flow = useOverlockFlow();
+  if (!facilityUnits) return <FallbackScreen title="Overlocks" />;
+
+  const subtitle = fmsSyncedAt
+    ? `From your FMS at ${formatTimestamp(fmsSyncedAt, timezone, clock.now())}`
+    : undefined;
+  return (
+    <Screen>
+      <Header title="Overlocks" subtitle={subtitle} hasBackButton />
+      <IncompleteDownloadBanner />
+      <ContentColumn className="gap-2">
+        <OverlockListNotice />
+        {flow.result && <ActionStateBanner {...flow.result} />}
+      </ContentColumn>
+      <OverlockList {...facilityUnits} onChangeOverlock={flow.openDialog} />
+      <OverlockDialog flow={flow} />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { isApiRejection } from '@/api/ApiError';
+import type { Schemas } from '@/api/types';
+import { useFacility } from '@/context/FacilityContext';
+import { useServices } from '@/context/ServicesContext';
+import { useUserData } from '@/context/UserDataContext';
+import { useOpenWalk, useSyncStatus } from '@/data';
+
+type Action = Schemas['DelinquencyAction'];
+
+interface ActionRequests {
+  sendOverlock(unitId: string, request: Schemas['OverlockRequest']): Promise<Action>;
+  sendFollowUp(unitId: string, request: Schemas['FollowUpRequest']): Promise<Action>;
+}
+
+const HAPTIC_PATTERNS = { applied: 'success', pending: 'warning', rejected: 'error' } as const;
+
+/** Returns why no action can be sent now, or null. An action is never queued. */
+export function useUnavailableReason(): string | null {
+  return useSyncStatus(({ isOffline, isSessionExpired }) => {
+    if (isOffline) return 'Needs connection';
+    return isSessionExpired ? 'Needs sign-in' : null;
+  });
+}
+
+/** Each request joins the open walk, and resolves after a pull has refreshed the unit. */
+export function useActionRequests(): ActionRequests {
+  const { api, sync } = useUserData();
+  const { haptics } = useServices();
+  const openWalk = useOpenWalk(useFacility().id).data;
+
+  async function sendAction(post: (walkId?: string) => Promise<Action>): Promise<Action> {
+    // The server links an action only to a walk that it has received.
+    if (openWalk?.syncState === 'pending') await sync.refresh();
+    try {
+      const action = await post(openWalk?.id);
+      await sync.refresh();
+      haptics.play(HAPTIC_PATTERNS[action.fmsState]);
+      return action;
+    } catch (error) {
+      // The cached permissions or pending actions that allowed the request are out of date.
+      if (isApiRejection(error)) void sync.refresh();
+      throw error;
+    }
+  }
+
+  return {
+    sendOverlock: (unitId, request) =>
+      sendAction((walkId) =>
+        api.request('post', '/units/{unitId}/overlock', {
+          path: { unitId },
+          body: { ...request, walkId },
+        }),
+      ),
+    sendFollowUp: (unitId, request) =>
+      sendAction((walkId) =>
+        api.request('post', '/units/{unitId}/delinquency', {
+          path: { unitId },
+          body: { ...request, walkId },
+        }),
+      ),
+  };
+}
