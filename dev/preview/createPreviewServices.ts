@@ -4,7 +4,6 @@ import Constants from 'expo-constants';
 import { appState } from '@/platform/appState';
 import { crypto } from '@/platform/crypto';
 import { images } from '@/platform/images';
-import { sqlite } from '@/platform/sqlite';
 import type { Services } from '@/platform/types';
 
 import { authBrowser } from './authBrowser';
@@ -15,6 +14,7 @@ import { camera, createLibrary, openSettings } from './media';
 import { network } from './network';
 import { pdf } from './pdf';
 import { API_PATH } from './protocol';
+import { sqlite } from './sqlite';
 
 function noop(): void {}
 
