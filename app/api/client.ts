@@ -2,7 +2,7 @@ import { type AxiosRequestConfig, type AxiosResponse, create as createAxios } fr
 
 import type { ImageRequest } from '@/platform/types';
 
-import { ApiError, isErrorDetail } from './ApiError';
+import { ApiError, isApiRejection, isErrorDetail } from './ApiError';
 import type { HttpMethod, Operation, OperationInput, OperationOutput, PathFor } from './operations';
 import type { Schemas } from './types';
 
@@ -126,7 +126,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       options.onReachability?.(true);
       return data;
     } catch (error) {
-      if (error instanceof ApiError) options.onReachability?.(error.failure === 'rejected');
+      if (!isClosed) options.onReachability?.(isApiRejection(error));
       throw error;
     }
   }

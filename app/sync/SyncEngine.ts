@@ -141,8 +141,7 @@ export class SyncEngine {
   private handleVersionEvent({ facilityId, version }: Schemas['FacilityVersionEvent']): void {
     if (facilityId !== this.activeFacilityId) return;
     this.puller.markFacilityStale(facilityId, version);
-    // A replay in progress causes events of its own, and ends with one pull for all of them.
-    void (this.loops.replay.isRunning() ? this.loops.replay : this.loops.pull).run();
+    this.loops.requestPull();
   }
 
   /** Restarts the WebSocket and the poll timer, which run only in the foreground with a session. */
@@ -152,7 +151,7 @@ export class SyncEngine {
     if (this.token === null || !this.isForeground) return;
     const pollTimer = setInterval(() => void this.refresh(), POLL_INTERVAL_MS);
     const unsubscribe = subscribeToLiveUpdates(this.context.services, this.token, {
-      onReconnect: () => void this.refresh(),
+      onReconnect: () => void this.loops.replay.run(),
       onVersion: (event) => this.handleVersionEvent(event),
     });
     this.stopWatchingServer = () => {

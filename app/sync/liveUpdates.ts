@@ -6,8 +6,8 @@ import { getRetryDelay } from './retryLoop';
 type VersionEvent = Schemas['FacilityVersionEvent'];
 
 interface LiveUpdateListener {
-  /** Events may have been missed while the socket was closed. */
   onReconnect(): void;
+  /** Called for each change, and for every facility when the socket opens. */
   onVersion(event: VersionEvent): void;
 }
 

@@ -2,7 +2,6 @@ import { type ApiClient, createApiClient } from '@/api/client';
 import { type Database, openDatabase } from '@/database/database';
 import type { Services } from '@/platform/types';
 import { createSyncStore, type SyncStore } from '@/store/syncStore';
-import { getPhotoPath, getThumbnailPath } from '@/utils/photoPaths';
 
 import { readLatestPullTime } from './cache/facilityCache';
 import type { DataChange } from './dataChange';
@@ -18,7 +17,6 @@ export interface UserStorage {
   store: SyncStore;
   /** Relative to the documents directory. */
   photoDirectory: string;
-  photoFiles: { getPath(photoId: string): string; getThumbnailPath(photoId: string): string };
   scrollAnchors: ScrollAnchorStore;
   /** Stops syncing and closes the database; the data stays. */
   close(): Promise<void>;
@@ -81,9 +79,5 @@ export async function openUserStorage(options: UserStorageOptions): Promise<User
     await parts.scrollAnchors.deleteAll();
   }
 
-  const photoFiles = {
-    getPath: (photoId: string) => getPhotoPath(parts.photoDirectory, photoId),
-    getThumbnailPath: (photoId: string) => getThumbnailPath(parts.photoDirectory, photoId),
-  };
-  return { ...parts, photoFiles, sync, close, deleteLocalData };
+  return { ...parts, sync, close, deleteLocalData };
 }

@@ -58,6 +58,21 @@ export async function upsertFacilities(
   );
 }
 
+async function deleteCachedRows(sql: SqlConnection, facilityId: string): Promise<void> {
+  for (const table of FACILITY_TABLES) {
+    await sql.runAsync(`DELETE FROM ${table} WHERE facility_id = ?`, [facilityId]);
+  }
+}
+
+/** Prepares a first pull. Unconfirmed items are sent again, since the server may have lost them. */
+export async function resetFacility(sql: SqlConnection, facilityId: string): Promise<void> {
+  await deleteCachedRows(sql, facilityId);
+  await sql.runAsync(
+    "UPDATE outbox SET state = 'pending' WHERE state = 'acknowledged' AND facility_id = ?",
+    [facilityId],
+  );
+}
+
 /**
  * Deletes the cache of a facility that is no longer assigned. Unsent items stay; acknowledged ones
  * are deleted and returned, because no pull will confirm them.
@@ -67,9 +82,7 @@ export async function deleteFacility(
   facilityId: string,
 ): Promise<OutboxEntry[]> {
   await sql.runAsync('DELETE FROM facilities WHERE id = ?', [facilityId]);
-  for (const table of FACILITY_TABLES) {
-    await sql.runAsync(`DELETE FROM ${table} WHERE facility_id = ?`, [facilityId]);
-  }
+  await deleteCachedRows(sql, facilityId);
   const where = "state = 'acknowledged' AND facility_id = ?";
   return deleteEntries(sql, { where, params: [facilityId] });
 }

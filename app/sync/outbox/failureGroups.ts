@@ -10,7 +10,8 @@ export interface FailureGroup {
   /** The group's first entry. */
   lead: OutboxEntry;
   entries: OutboxEntry[];
-  /** True if trying again cannot succeed, because the walk is completed or will never exist. */
+  canRetry: boolean;
+  /** True if the walk is completed, or is unknown to the server and has no start to retry. */
   canSaveAsSeparateWalk: boolean;
 }
 
@@ -20,6 +21,12 @@ const WALK_FAILURE_CODES: readonly (FailureCode | null)[] = [
   'facility_not_assigned',
   'walk_not_found',
   'walk_completed',
+];
+
+const FINAL_FAILURE_CODES: readonly (FailureCode | null)[] = [
+  'walk_completed',
+  'task_completed',
+  'file_missing',
 ];
 
 function getGroupKey(entry: OutboxEntry, failedTaskIds: ReadonlySet<string | null>): string {
@@ -44,12 +51,14 @@ export function groupFailures(failed: readonly OutboxEntry[]): FailureGroup[] {
       key,
       lead: entry,
       entries: [],
+      canRetry: false,
       canSaveAsSeparateWalk: false,
     };
     const isWalkUnavailable =
       entry.errorCode === 'walk_completed' ||
       (entry.errorCode === 'walk_not_found' && !failedWalkIds.has(entry.walkId));
     group.canSaveAsSeparateWalk ||= isWalkUnavailable && WALK_CONTENT_KINDS.includes(entry.kind);
+    group.canRetry ||= !FINAL_FAILURE_CODES.includes(entry.errorCode);
     group.entries.push(entry);
     groups.set(key, group);
   }

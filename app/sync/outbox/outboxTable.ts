@@ -99,10 +99,7 @@ export async function incrementAttempts(
   await sql.runAsync(`UPDATE outbox SET attempts = attempts + 1 WHERE ${where}`, params);
 }
 
-/**
- * Deletes the failed entries that a later entry for the same record replaces, and deletions of
- * photos that the server never had.
- */
+/** Deletes the failed entries that a later entry for the same record replaces. */
 export function deleteSupersededFailures(sql: SqlConnection): Promise<OutboxEntry[]> {
   const hasLater = 'EXISTS (SELECT 1 FROM outbox AS later WHERE later.sequence > outbox.sequence';
   return deleteEntries(sql, {
@@ -111,7 +108,6 @@ export function deleteSupersededFailures(sql: SqlConnection): Promise<OutboxEntr
         AND later.walk_id = outbox.walk_id AND later.unit_id = outbox.unit_id)
       WHEN kind = 'reportSetting.update' THEN ${hasLater} AND later.kind = 'reportSetting.update'
         AND later.facility_id = outbox.facility_id)
-      WHEN kind = 'photo.delete' AND error_code = 'photo_not_found' THEN TRUE
       ELSE ${hasLater} AND later.kind = 'photo.delete' AND later.photo_id = outbox.photo_id)
     END`,
     params: [],

@@ -2,6 +2,7 @@ import {
   deleteFacility,
   readFacilities,
   readPullState,
+  resetFacility,
   upsertFacilities,
 } from '../cache/facilityCache';
 import { saveChangesPage } from '../cache/changesPage';
@@ -35,23 +36,30 @@ export async function pullFacilityList(context: SyncContext): Promise<string[]> 
   return changedFacilityIds;
 }
 
-/** Reads the changes feed to its last page. */
-async function pullChanges(context: SyncContext, facilityId: string): Promise<void> {
-  let cursor = (await context.database.read((sql) => readPullState(sql, facilityId)))?.cursor;
-  for (;;) {
-    const page = await context.api.request('get', '/facilities/{facilityId}/changes', {
-      path: { facilityId },
-      query: { cursor },
+/** Returns true after the last page. */
+async function pullChangesPage(context: SyncContext, facilityId: string): Promise<boolean> {
+  const state = await context.database.read((sql) => readPullState(sql, facilityId));
+  const page = await context.api.request('get', '/facilities/{facilityId}/changes', {
+    path: { facilityId },
+    query: { cursor: state?.cursor },
+  });
+  // A version goes back only when the server's database is restored from a backup.
+  if ((page.facilityVersion ?? Infinity) < (state?.version ?? 0)) {
+    await commitChange(context, async (sql) => {
+      await resetFacility(sql, facilityId);
+      return { change: FULL_CHANGE };
     });
-    await commitChange(context, (sql) => saveChangesPage(sql, page));
-    if (typeof page.facilityVersion === 'number') return;
-    cursor = page.cursor;
+    return false;
   }
+  await commitChange(context, (sql) => saveChangesPage(sql, page));
+  return typeof page.facilityVersion === 'number';
 }
 
 export async function pullFacility(context: SyncContext, facilityId: string): Promise<void> {
   const { database, services, store } = context;
-  await pullChanges(context, facilityId);
+  let hasLastPage = false;
+  while (!hasLastPage) hasLastPage = await pullChangesPage(context, facilityId);
+
   const state = await database.read((sql) => readPullState(sql, facilityId));
   // A change to a group or unit also raises the facility's version.
   if (state?.unitsVersion !== state?.version) await pullUnits(context, facilityId);

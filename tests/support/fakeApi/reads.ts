@@ -54,15 +54,24 @@ export function listChanges(
   const afterVersion = permissionsChanged ? 0 : Number(cursorVersion);
   const isInFacility = (record: { facilityId: string }) => record.facilityId === facility.id;
   const { canTasks, canReports, canOverlock, canDelinquency } = facility.permissions;
+  const isOwnerVisible = ({ owner }: { owner: Schemas['Owner'] }) =>
+    ({ unitCheck: true, task: canTasks, delinquency: canDelinquency })[owner.type];
   return {
     facility,
     permissionsChanged,
     checklistTemplates: afterVersion < database.version ? database.checklistTemplates : null,
     reportSetting: canReports ? database.reportSetting : null,
     walks: database.getRecords('walks', afterVersion).filter(isInFacility),
-    unitChecks: database.getRecords('unitChecks', afterVersion),
-    notes: database.getRecords('notes', afterVersion),
-    photos: database.getRecords('photos', afterVersion),
+    unitChecks: database
+      .getRecords('unitChecks', afterVersion)
+      .map((check) => ({
+        ...check,
+        issueReasons: check.issueReasons.filter(
+          (reason) => canDelinquency || reason !== 'paidStillOverlocked',
+        ),
+      })),
+    notes: database.getRecords('notes', afterVersion).filter(isOwnerVisible),
+    photos: database.getRecords('photos', afterVersion).filter(isOwnerVisible),
     deletedPhotoIds: database.getDeletedIds('photos', afterVersion),
     tasks: canTasks ? database.getRecords('tasks', afterVersion).filter(isInFacility) : [],
     delinquencyActions: database
