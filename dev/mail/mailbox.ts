@@ -14,14 +14,14 @@ function renderSummary(message: ReceivedMessage): string {
 function renderMessageList(messages: ReceivedMessage[]): string {
   const items = messages.map(
     (message, index) =>
-      `<li><a href="/messages/${index}">${escapeHtml(message.subject)}</a>
-       <p>${renderSummary(message)}</p></li>`,
+      `<section><a href="/messages/${index}">${escapeHtml(message.subject)}</a>
+       <br><small>${renderSummary(message)}</small></section>`,
   );
   const refusals = [...replyCodesByLocalPart].map(
     ([localPart, replyCode]) => `<code>${localPart}@example.com</code> with ${replyCode}`,
   );
   const list = items.length
-    ? `<ul>${items.reverse().join('')}</ul>`
+    ? items.reverse().join('')
     : '<p>No mail yet. Open a report in the app, tap “Email now” and reload this page.</p>';
   return `${list}<p>This server refuses ${refusals.join(' and ')}.</p>`;
 }

@@ -21,7 +21,7 @@ import { WalkTimesCard } from './components/WalkTimesCard';
 import { useAuditPages, useCompletedWalk } from './queries';
 import { QueryFallback } from './QueryFallback';
 import { RowList } from './RowList';
-import { UnsyncedWalkBanner } from './UnsyncedWalkBanner';
+import { WalkSyncBanner } from './WalkSyncBanner';
 import { useLocalWalk } from './useLocalWalk';
 import { WalkUnitSheet } from './WalkUnitSheet';
 
@@ -79,7 +79,7 @@ export function CompletedWalkScreen({ route }: RootScreenProps<'CompletedWalk'>)
         }
         ListHeaderComponent={
           <View className={startsWithTitle ? 'gap-3' : 'gap-3 pb-3'}>
-            <UnsyncedWalkBanner syncState={local.syncState} />
+            <WalkSyncBanner syncState={local.syncState} />
             <WalkTimesCard walk={walk} />
             <View className="rounded-card bg-surface p-1.5" style={shadows.card}>
               <SegmentedControl

@@ -17,11 +17,8 @@ export function QueryFallback({ query, subject }: QueryFallbackProps): ReactElem
   return (
     <ErrorState
       isOffline={isOffline}
-      message={
-        isOffline
-          ? `Connect to load ${subject}. After that it stays on this phone.`
-          : getErrorMessage(query.error)
-      }
+      title={isOffline ? undefined : `Couldn't load ${subject}`}
+      message={isOffline ? `Connect to load ${subject}.` : getErrorMessage(query.error)}
       isRetrying={query.isFetching}
       onRetry={() => void query.refetch()}
     />

@@ -13,7 +13,7 @@ interface CardRowsOptions<Item> {
   key: string;
   title?: string;
   items: readonly Item[];
-  renderItem: (item: Item) => ReactElement;
+  renderItem: (item: Item, index: number) => ReactElement;
 }
 
 /** Returns the rows of one titled card, or none where it has no items. */
@@ -27,7 +27,7 @@ export function buildCardRows<Item>({
     key: `${key}:${index}`,
     render: () => (
       <ListCardItem isFirst={index === 0} isLast={index === items.length - 1}>
-        {renderItem(item)}
+        {renderItem(item, index)}
       </ListCardItem>
     ),
   }));

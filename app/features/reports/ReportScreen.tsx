@@ -5,9 +5,10 @@ import { Banner, Header, Screen, ScreenScroll } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
 import { useServices } from '@/context/ServicesContext';
 import { useUserData } from '@/context/UserDataContext';
+import { useReportSetting } from '@/data';
 import { QueryFallback } from '@/features/history/QueryFallback';
 import { RowList } from '@/features/history/RowList';
-import { UnsyncedWalkBanner } from '@/features/history/UnsyncedWalkBanner';
+import { WalkSyncBanner } from '@/features/history/WalkSyncBanner';
 import { WalkUnitSheet } from '@/features/history/WalkUnitSheet';
 import type { RootScreenProps } from '@/navigation/routes';
 import { statusTones } from '@/theme';
@@ -20,11 +21,12 @@ import { SendStatusBanner } from './SendStatusBanner';
 import { useReport } from './useReport';
 
 export function ReportScreen({ route }: RootScreenProps<'Report'>): ReactElement {
-  const { name, timezone } = useFacility();
+  const { id: facilityId, name, timezone } = useFacility();
   const { clock } = useServices();
   const { sync } = useUserData();
   const [selectedUnitId, setSelectedUnitId] = useState<string>();
   const { report, syncState, query } = useReport(route.params.walkId);
+  const recipients = useReportSetting(facilityId).data?.recipients ?? [];
   const isSynced = syncState === 'synced';
 
   if (!report) {
@@ -50,7 +52,7 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>): ReactElement
         onRefresh={() => (isSynced ? query.refetch() : sync.refresh())}
         ListHeaderComponent={
           <View className="gap-3">
-            <UnsyncedWalkBanner syncState={syncState} />
+            <WalkSyncBanner syncState={syncState} />
             {report.latestSend && <SendStatusBanner send={report.latestSend} isAnnounced />}
             <ReportHeaderCard report={report} />
             {report.counts.issueCount === 0 && (
@@ -63,7 +65,7 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>): ReactElement
           </View>
         }
       />
-      <ReportActions walkId={report.walk.id} isSynced={isSynced} />
+      <ReportActions walkId={report.walk.id} isSynced={isSynced} recipients={recipients} />
       <WalkUnitSheet
         completedWalk={report}
         unitId={selectedUnitId}

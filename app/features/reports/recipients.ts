@@ -26,12 +26,13 @@ function splitAddresses(text: string): string[] {
   const normalized = cleanText(text)
     .replace(FORMAT_CHARACTERS, '')
     .replace(/[“”]/g, '"')
+    .replace(/> /g, '>;')
     .replace(UNQUOTED_SURNAME, '$1');
   return (normalized.match(ENTRY) ?? [])
     .map((entry) => entry.trim())
     .filter((entry) => entry !== '')
     .flatMap(extractAddresses)
-    .map((address) => address.replace(/^mailto:/i, ''));
+    .map((address) => address.replace(/^mailto:/i, '').replace(/^(['"])(.*)\1$/, '$2'));
 }
 
 function describeInvalidAddresses(addresses: string[]): string {

@@ -11,22 +11,27 @@ import { hasSyncDelay } from '../walkTimes';
 
 interface AuditEventRowProps {
   event: Schemas['AuditEvent'];
+  previousEvent: Schemas['AuditEvent'] | undefined;
   walk: Schemas['Walk'];
   scope: string;
 }
 
 export const AuditEventRow = memo(function AuditEventRow({
   event,
+  previousEvent,
   walk,
   scope,
 }: AuditEventRowProps): ReactElement {
   const { timezone } = useFacility();
   const { title, detail, icon, tone } = describeAuditEvent(event, scope);
   const time = formatTimestamp(event.deviceAt, timezone, walk.startedAt);
+  // Hundreds of checks sync in one batch; repeating its time would obscure their results.
+  const showsSyncTime = !detail || event.at !== previousEvent?.at;
   const details = [
     detail,
     event.userId !== walk.userId && event.userName,
-    hasSyncDelay(event.deviceAt, event.at) &&
+    showsSyncTime &&
+      hasSyncDelay(event.deviceAt, event.at) &&
       `Synced at ${formatTimestamp(event.at, timezone, event.deviceAt)}`,
   ].filter(Boolean);
   return (

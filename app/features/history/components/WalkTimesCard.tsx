@@ -5,23 +5,23 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Badge, Card, type Fact, FactRow, LinkButton } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
-import { formatTimestamp, formatZoneAbbreviation } from '@/utils/dates';
+import { formatDuration, formatTimestamp, formatZoneAbbreviation } from '@/utils/dates';
 
 import { getEndTimes } from '../walkTimes';
 
-/** The last fact carries the zone abbreviation. */
 function buildTimeFacts(walk: Schemas['Walk'], timeZone: string): Fact[] {
   const { finishedAt, syncedAt } = getEndTimes(walk);
-  const times = [
-    { label: 'Started', instant: walk.startedAt },
-    { label: 'Finished', instant: finishedAt },
-    ...(syncedAt ? [{ label: 'Synced', instant: syncedAt }] : []),
+  const formatInstant = (instant: string): string =>
+    formatTimestamp(instant, timeZone, walk.startedAt);
+  const formatWithZone = (instant: string): string =>
+    `${formatInstant(instant)} ${formatZoneAbbreviation(instant, timeZone)}`;
+  return [
+    { label: 'Started', value: formatInstant(walk.startedAt) },
+    { label: 'Finished', value: syncedAt ? formatInstant(finishedAt) : formatWithZone(finishedAt) },
+    syncedAt
+      ? { label: 'Synced', value: formatWithZone(syncedAt) }
+      : { label: 'Took', value: formatDuration(walk.startedAt, finishedAt) },
   ];
-  return times.map(({ label, instant }, index) => {
-    const time = formatTimestamp(instant, timeZone, walk.startedAt);
-    const isLast = index === times.length - 1;
-    return { label, value: isLast ? `${time} ${formatZoneAbbreviation(instant, timeZone)}` : time };
-  });
 }
 
 export function WalkTimesCard({ walk }: { walk: Schemas['Walk'] }): ReactElement {

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errorMessages';
 import { Button, ButtonRow, FooterBar, Icon, showToast, Text } from '@/components';
-import { useFacility } from '@/context/FacilityContext';
 import { useServices } from '@/context/ServicesContext';
 import { useUserData } from '@/context/UserDataContext';
-import { useReportSetting, useSyncStatus } from '@/data';
+import { useSyncStatus } from '@/data';
 
 import { useEmailReport } from '../useEmailReport';
 import { EmailReportSheet } from './EmailReportSheet';
@@ -15,12 +14,13 @@ import { EmailReportSheet } from './EmailReportSheet';
 interface ReportActionsProps {
   walkId: string;
   isSynced: boolean;
+  /** The saved recipients. Where there are none, "Email now" asks for some. */
+  recipients: string[];
 }
 
-export function ReportActions({ walkId, isSynced }: ReportActionsProps): ReactElement {
+export function ReportActions({ walkId, isSynced, recipients }: ReportActionsProps): ReactElement {
   const { api } = useUserData();
   const { pdf } = useServices();
-  const recipients = useReportSetting(useFacility().id).data?.recipients ?? [];
   const isDisabled = useSyncStatus((status) => status.isOffline) || !isSynced;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components';
 import type { SyncState } from '@/data';
+import { SyncBanner } from '@/features/syncStatus/SyncBanner';
 import { statusTones } from '@/theme';
 
 const BANNERS = {
@@ -19,13 +20,10 @@ const BANNERS = {
   },
 } as const;
 
-export function UnsyncedWalkBanner({
-  syncState,
-}: {
-  syncState: SyncState | undefined;
-}): ReactElement | null {
+/** Says that the walk has not synced; once it has, shows the app's general sync banner. */
+export function WalkSyncBanner({ syncState }: { syncState: SyncState | undefined }): ReactElement {
   const navigation = useNavigation();
-  if (syncState === undefined || syncState === 'synced') return null;
+  if (syncState === undefined || syncState === 'synced') return <SyncBanner />;
   return (
     <Banner
       {...BANNERS[syncState]}
