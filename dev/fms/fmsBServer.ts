@@ -11,7 +11,13 @@ interface XmlRequest {
   Method: string;
   SiteCode: string;
   Reference: string;
-  Note: { UnitId: string; Category: 'call' | 'letter' | 'visit'; Text: string; Employee: string };
+  Note: {
+    UnitId: string;
+    Category: 'call' | 'letter' | 'visit';
+    Text: string;
+    Employee: string;
+    Expires: string;
+  };
 }
 
 interface XmlResponse {
@@ -55,6 +61,8 @@ const methods: Record<string, Method> = {
   AddLedgerNote: {
     operation: 'submitAction',
     handleRequest(store, { SiteCode, Reference, Note }) {
+      if (Date.parse(Note.Expires) < Date.now())
+        return { Code: 30, Message: 'The request expired.' };
       const { rejectionMessage } = store.performAction(SiteCode, {
         reference: Reference,
         unitId: Note.UnitId,

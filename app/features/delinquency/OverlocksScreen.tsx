@@ -11,7 +11,6 @@ import { formatTimestamp } from '@/utils/dates';
 import { ActionStateBanner } from './components/ActionStateBanner';
 import { OverlockDialog } from './components/OverlockDialog';
 import { OverlockList } from './components/OverlockList';
-import { OverlockListNotice } from './components/OverlockListNotice';
 import { useOverlockFlow } from './useOverlockFlow';
 
 export function OverlocksScreen(): ReactElement {
@@ -28,10 +27,11 @@ export function OverlocksScreen(): ReactElement {
     <Screen>
       <Header title="Overlocks" subtitle={subtitle} hasBackButton />
       <IncompleteDownloadBanner />
-      <ContentColumn className="gap-2">
-        <OverlockListNotice />
-        {flow.result && <ActionStateBanner {...flow.result} />}
-      </ContentColumn>
+      {flow.result && (
+        <ContentColumn className="pb-1">
+          <ActionStateBanner {...flow.result} onHide={flow.clearAttempt} />
+        </ContentColumn>
+      )}
       <OverlockList {...facilityUnits} onChangeOverlock={flow.openDialog} />
       <OverlockDialog flow={flow} />
     </Screen>

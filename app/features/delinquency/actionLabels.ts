@@ -45,7 +45,7 @@ export function describeActionState(
     case 'pending':
       return {
         title: `${subject} sent for ${unitNumber}.`,
-        message: 'Waiting for your FMS to confirm. This updates by itself.',
+        message: 'Waiting for your FMS to confirm it.',
       };
   }
 }

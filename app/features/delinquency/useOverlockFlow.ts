@@ -25,7 +25,8 @@ export interface OverlockFlow {
   result: { action: Schemas['DelinquencyAction']; unitNumber: string } | undefined;
   openDialog(unit: Schemas['Unit']): void;
   confirmDialog(): Promise<void>;
-  cancelDialog(): void;
+  /** Closes the dialog, or forgets the result. */
+  clearAttempt(): void;
 }
 
 const UNKNOWN_OUTCOME_MESSAGE =
@@ -67,7 +68,7 @@ export function useOverlockFlow(): OverlockFlow {
     result,
     openDialog: (unit) => setAttempt({ actionId: crypto.createUuid(), unit, isSending: false }),
     confirmDialog,
-    cancelDialog() {
+    clearAttempt() {
       // A request that has been sent cannot be canceled.
       if (!isSending.current) setAttempt(undefined);
     },

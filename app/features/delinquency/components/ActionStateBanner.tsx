@@ -15,12 +15,19 @@ const STATE_ICONS: Record<Schemas['FmsState'], IconName> = {
 interface ActionStateBannerProps {
   action: Schemas['DelinquencyAction'];
   unitNumber: string;
+  onHide?: () => void;
 }
 
-export function ActionStateBanner({ action, unitNumber }: ActionStateBannerProps): ReactElement {
+export function ActionStateBanner({
+  action,
+  unitNumber,
+  onHide,
+}: ActionStateBannerProps): ReactElement {
   return (
     <Banner
       isAnnounced
+      trailingLabel={onHide && 'Hide'}
+      onPress={onHide}
       tone={statusTones[action.fmsState]}
       icon={STATE_ICONS[action.fmsState]}
       {...describeActionState(action, unitNumber)}

@@ -27,7 +27,7 @@ export function OverlockDialog({ flow }: { flow: OverlockFlow }): ReactElement |
     ? ({
         icon: 'lock-open',
         tone: 'blue',
-        title: `Remove overlock from unit ${unit.number}?`,
+        title: `Remove overlock from ${unit.number}?`,
         confirmLabel: 'Remove',
       } as const)
     : ({
@@ -45,7 +45,7 @@ export function OverlockDialog({ flow }: { flow: OverlockFlow }): ReactElement |
       isLoading={isSending}
       isConfirmDisabled={unavailableReason !== null}
       onConfirm={flow.confirmDialog}
-      onCancel={flow.cancelDialog}
+      onCancel={flow.clearAttempt}
     >
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
       {unavailableReason !== null && <UnavailableHint reason={unavailableReason} />}

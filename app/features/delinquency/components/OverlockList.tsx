@@ -7,6 +7,7 @@ import type { FacilityUnits } from '@/features/units/useFacilityUnits';
 
 import { useUnconfirmedOverlocks } from '../actionHistory';
 import { buildOverlockList, type OverlockListItem } from '../overlockList';
+import { OverlockListNotice } from './OverlockListNotice';
 import { OverlockRow } from './OverlockRow';
 
 interface OverlockListProps extends FacilityUnits {
@@ -41,6 +42,7 @@ export function OverlockList({ groups, units, onChangeOverlock }: OverlockListPr
       keyExtractor={({ unit }) => unit.id}
       renderItem={renderItem}
       onRefresh={() => sync.refresh()}
+      ListHeaderComponent={OverlockListNotice}
       ListEmptyComponent={
         <EmptyState
           icon="checkmark-done-outline"
