@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/types';
 import { Banner, HeroCard, ProgressBar, Skeleton } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
+import { useCurrentTime } from '@/context/useCurrentTime';
 import { useOpenWalk } from '@/data';
 import { useFacilityUnits } from '@/features/units/useFacilityUnits';
 import { countDaysAgo, formatDate, formatTime } from '@/utils/dates';
 
 import { createCursor, getCurrentUnit } from './runner/runnerCursor';
 import { useSavedAnchor } from './runner/savedAnchor';
-import { useCurrentTime } from './useCurrentTime';
 import { useFocusedWalkChecks } from './useFocusedWalkChecks';
 import { formatCheckedRatio } from './walkProgress';
 import { countUnitsInScope, getUnitResult, getUnitsInScope } from './walkScope';

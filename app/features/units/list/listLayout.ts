@@ -61,10 +61,20 @@ export function findRowIndex(rowOffsets: readonly number[], offset: number): num
   return low;
 }
 
-/** The scroll offset nearest to the viewport's that shows a row and the rows that follow it. */
-export function getRevealOffset(rowOffset: number, rowHeight: number, viewport: Viewport): number {
+/**
+ * The scroll offset nearest to the viewport's that shows the row at `index` and the rows that
+ * follow it. Scrolling stops at a row's top edge.
+ */
+export function getRevealOffset(
+  rowOffsets: readonly number[],
+  index: number,
+  rowHeight: number,
+  viewport: Viewport,
+): number {
+  const rowOffset = rowOffsets[index] ?? 0;
   const spareHeight = Math.max(viewport.height - rowHeight, 0);
   const lookahead = Math.min(LOOKAHEAD_ROW_COUNT * rowHeight, spareHeight / 2);
-  const minOffset = Math.max(rowOffset - spareHeight + lookahead, 0);
-  return Math.min(Math.max(viewport.offset, minOffset), rowOffset);
+  const minOffset = rowOffset - spareHeight + lookahead;
+  if (viewport.offset >= minOffset) return Math.min(viewport.offset, rowOffset);
+  return Math.min(rowOffsets[findRowIndex(rowOffsets, minOffset) + 1] ?? 0, rowOffset);
 }

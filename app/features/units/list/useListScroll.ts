@@ -48,12 +48,12 @@ export function useListScroll(options: ListScrollOptions): ListScrollProps {
   const rowOffsets = useMemo(() => getRowOffsets(units, metrics), [units, metrics]);
   const getOffset = (index: number): number => rowOffsets[index] ?? 0;
 
+  const [anchorIndex] = useState(() => findAnchorIndex(units, initialAnchor));
   // FlatList renders the rows before initialScrollIndex only after a scroll event, which a list
   // that fits its viewport never emits.
-  const [initialScrollIndex] = useState(() =>
-    getOffset(units.length) > windowHeight ? findAnchorIndex(units, initialAnchor) : 0,
-  );
-  const viewport = useRef({ offset: getOffset(initialScrollIndex), height: 0 });
+  const [initialScrollIndex] = useState(getOffset(units.length) > windowHeight ? anchorIndex : 0);
+  const revealedIndex = useRef(anchorIndex);
+  const viewport = useRef({ offset: getOffset(initialScrollIndex), height: windowHeight });
   const isRestoring = useRef(initialScrollIndex > 0);
   const topRow = useRef({
     anchor: initialScrollIndex > 0 ? initialAnchor : null,
@@ -89,10 +89,22 @@ export function useListScroll(options: ListScrollOptions): ListScrollProps {
     trackOffset(offset);
   }
 
+  function revealRow(index: number): void {
+    revealedIndex.current = index;
+    scrollToOffset(getRevealOffset(rowOffsets, index, metrics.rowHeight, viewport.current));
+  }
+
+  /** Keeps the last revealed row visible if the viewport shrinks, as it does on rotation. */
+  function resizeViewport(height: number): void {
+    const rowTop = getOffset(revealedIndex.current) - viewport.current.offset;
+    const wasVisible = rowTop >= 0 && rowTop < viewport.current.height;
+    viewport.current.height = height;
+    if (wasVisible && rowTop + metrics.rowHeight > height) revealRow(revealedIndex.current);
+  }
+
   useImperativeHandle(scrollerRef, () => ({
     scrollToRow: (index) => scrollToOffset(getOffset(index)),
-    revealRow: (index) =>
-      scrollToOffset(getRevealOffset(getOffset(index), metrics.rowHeight, viewport.current)),
+    revealRow,
   }));
 
   return {
@@ -104,7 +116,7 @@ export function useListScroll(options: ListScrollOptions): ListScrollProps {
       length: getOffset(index + 1) - getOffset(index),
     }),
     onLayout: ({ nativeEvent }) => {
-      viewport.current.height = nativeEvent.layout.height;
+      if (nativeEvent.layout.height > 0) resizeViewport(nativeEvent.layout.height);
     },
     onScroll: ({ nativeEvent: { contentOffset } }) => {
       if (!isRestoring.current || contentOffset.y > 0) trackOffset(contentOffset.y);

@@ -49,12 +49,14 @@ export function CheckSheet({
         label={isIssueSheet ? 'No issue, mark OK' : 'Pass the rest'}
         variant="neutral"
         className="min-h-16"
+        isSingleLine
         isDisabled={!isIssueSheet && !hasUnansweredItems(check, walk.checklistItems)}
         onPress={resolveAndContinue}
       />
       <Button
         label={nextUnitNumber === undefined ? 'Done' : `Next: ${nextUnitNumber}`}
         size="large"
+        isSingleLine
         isDisabled={check.result === 'unchecked'}
         onPress={onNext}
       />

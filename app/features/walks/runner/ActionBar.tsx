@@ -11,9 +11,12 @@ import { CurrentUnitSummary } from './CurrentUnitSummary';
 import { EndOfListActions } from './EndOfListActions';
 import { useCurrentUnit, useRunner } from './RunnerContext';
 import { UndoButton } from './UndoButton';
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
-export function ActionBar(): ReactElement {
+export function ActionBar(): ReactElement | null {
   const unit = useCurrentUnit();
+  // Above the keyboard, the bar would leave a small phone no room for search results.
+  if (useIsKeyboardOpen()) return null;
   return (
     <FooterBar isRaised>{unit ? <UnitActions unit={unit} /> : <EndOfListActions />}</FooterBar>
   );

@@ -27,6 +27,7 @@ export function CurrentUnitSummary({ unit }: { unit: Schemas['Unit'] }): ReactEl
   const colors = useColors();
   const lock = getExpectedLock(unit);
   const { icon, tint, color } = appearances[lock];
+  const isPaid = lock === 'paidStillOverlocked';
   const isStacked = hasLongNumber(unit);
   const textProps = { color, maxFontSizeMultiplier: ACTION_BAR_MAX_FONT_SCALE };
   return (
@@ -53,12 +54,12 @@ export function CurrentUnitSummary({ unit }: { unit: Schemas['Unit'] }): ReactEl
       >
         <Icon name={icon} size={22} color={color} />
         <View className="flex-1 py-0.5">
-          {lock !== 'paidStillOverlocked' && (
+          {!isPaid && (
             <Text variant="caption" {...textProps}>
               You should see
             </Text>
           )}
-          <Text variant="strong" weight="bold" {...textProps}>
+          <Text variant={isPaid ? 'label' : 'strong'} weight="bold" {...textProps}>
             {EXPECTED_LOCK_LABELS[lock]}
           </Text>
         </View>

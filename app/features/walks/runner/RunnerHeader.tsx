@@ -47,7 +47,7 @@ export function RunnerHeader({ unitCount }: { unitCount: number }): ReactElement
             variant="neutral"
             size="small"
             isSingleLine
-            className="rounded-full"
+            className="min-w-[100px] rounded-full"
             onPress={() => navigation.navigate('WalkSummary')}
           />
         </>

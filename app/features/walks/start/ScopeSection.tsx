@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { ChoiceRow, ListCard, SectionTitle, SegmentedControl } from '@/components';
+import { ChoiceRow, ListCard, SectionTitle, SegmentedControl, Text } from '@/components';
 import { toggleElement } from '@/utils/arrays';
 import { formatCount } from '@/utils/plural';
 
@@ -27,13 +27,18 @@ export function ScopeSection({
     <>
       <SectionTitle title="Where" />
       <ListCard>
-        <View className="px-4 py-3">
+        <View className="gap-3 px-4 py-3">
           <SegmentedControl
             label="Groups to walk"
             options={SCOPE_OPTIONS}
             value={selectedGroupIds ? 'selected' : 'all'}
             onChange={(scope) => onChange(scope === 'all' ? null : (selectedGroupIds ?? []))}
           />
+          {!selectedGroupIds && (
+            <Text variant="secondary" numberOfLines={4} className="px-1">
+              {groups.map((group) => group.name).join(' · ')}
+            </Text>
+          )}
         </View>
         {selectedGroupIds &&
           groups.map((group) => (

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Card, ProgressRing, StatTile, Text, TileGrid } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
+import { useCurrentTime } from '@/context/useCurrentTime';
 import { useDelinquencyActions, useTasks } from '@/data';
 import { formatDuration } from '@/utils/dates';
 import { formatNumber, selectPlural } from '@/utils/plural';
 
-import { useCurrentTime } from '../useCurrentTime';
 import {
   formatCheckedRatio,
   getProgressHeadline,
