@@ -9,6 +9,8 @@ import { findBundleProblems } from './bundleRules';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
 const PLATFORMS = ['ios', 'android'] as const;
+// These bundles are only checked; a store build takes its URL from its EAS environment.
+const API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'https://latchwalk.example.com';
 
 type Platform = (typeof PLATFORMS)[number];
 
@@ -38,6 +40,7 @@ async function buildBundles(): Promise<void> {
   const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   await execa({
     cwd: ROOT_DIRECTORY,
+    env: { EXPO_PUBLIC_API_URL: API_URL },
     stdio: 'inherit',
   })`expo export ${platformFlags} --source-maps --clear`;
   await Promise.all(PLATFORMS.map(checkBundle));

@@ -30,6 +30,7 @@ interface ScenarioRun {
   bundleDirectory: string;
 }
 
+const ACTION_TIMEOUT_MS = 60_000;
 // Chromium itself logs these when a scenario cuts the network.
 const NETWORK_FAILURE = /^Failed to load resource: net::ERR_|^WebSocket connection to .* failed/;
 
@@ -47,7 +48,13 @@ function collectConsoleErrors(page: Page, expectedStatuses: number[] = []): stri
 }
 
 async function openPage(browser: Browser, { colorScheme, viewport }: Variant): Promise<Page> {
-  const context = await browser.newContext({ colorScheme, viewport, deviceScaleFactor: 1.5 });
+  const context = await browser.newContext({
+    colorScheme,
+    viewport,
+    deviceScaleFactor: 1.5,
+    reducedMotion: 'reduce',
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const page = await context.newPage();
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 36, bottom: 20 } });
