@@ -21,6 +21,7 @@ interface ConfirmDialogProps {
   /** Defaults to `danger` for the red tone, else to `primary`. */
   confirmVariant?: ButtonVariant;
   cancelLabel?: string;
+  /** Shows a spinner and blocks canceling, since the action is already under way. */
   isLoading?: boolean;
   isConfirmDisabled?: boolean;
   onConfirm: () => void;
@@ -46,7 +47,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement | null {
   if (!isOpen) return null;
   return (
-    <Overlay onClose={onCancel}>
+    <Overlay onClose={isLoading ? () => undefined : onCancel}>
       <FadeIn>
         <ScrollView
           alwaysBounceVertical={false}
@@ -70,7 +71,12 @@ export function ConfirmDialog({
             </View>
             {children}
             <ButtonRow>
-              <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
+              <Button
+                label={cancelLabel}
+                variant="neutral"
+                isDisabled={isLoading}
+                onPress={onCancel}
+              />
               <Button
                 label={confirmLabel}
                 variant={confirmVariant}

@@ -1,11 +1,18 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
-/** Covers its parent and fades in. Reanimated skips the animation under reduced motion. */
+const fadeAnimation: CSSAnimationProperties = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: 150,
+};
+
+/** Covers its parent and fades in. */
 export function FadeIn({ children }: { children: ReactNode }): ReactElement {
-  const opacity = useSharedValue(0);
-  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withTiming(1, { duration: 150 })), [opacity]);
-  return <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>{children}</Animated.View>;
+  const isAnimated = !useReducedMotion();
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, isAnimated && fadeAnimation]}>
+      {children}
+    </Animated.View>
+  );
 }

@@ -1,15 +1,10 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import {
-  FlatList,
-  RefreshControl,
-  ScrollView,
-  type FlatListProps,
-  type ScrollViewProps,
-} from 'react-native';
+import { FlatList, RefreshControl, type FlatListProps, type ScrollViewProps } from 'react-native';
 
 import { useColors } from '@/theme';
 
 import { contentColumnStyle, PAGE_MARGIN } from './ContentColumn';
+import { FormScrollView, type FormScrollViewProps } from './FormScrollView';
 import { useBottomInset } from './layoutHooks';
 
 const CONTENT_GAP = 12;
@@ -48,15 +43,14 @@ function useScrollProps(onRefresh: RefreshHandler | undefined, gap: number): Scr
   };
 }
 
-interface ScreenScrollProps {
+interface ScreenScrollProps extends Pick<FormScrollViewProps, 'ref'> {
   onRefresh?: RefreshHandler;
-  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** The scrolling body of a Screen, with the page margin and a 12 dp gap between its children. */
 export function ScreenScroll({ onRefresh, ...props }: ScreenScrollProps): ReactElement {
-  return <ScrollView {...useScrollProps(onRefresh, CONTENT_GAP)} {...props} />;
+  return <FormScrollView {...useScrollProps(onRefresh, CONTENT_GAP)} {...props} />;
 }
 
 interface ScreenListProps<Item> extends Omit<FlatListProps<Item>, 'onRefresh'> {

@@ -1,25 +1,21 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { Card } from './Card';
 
-/** Pulsing cards for a first load. Reanimated stops the pulse under reduced motion. */
-export function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactElement {
-  const opacity = useSharedValue(1);
-  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(
-    () => opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true)),
-    [opacity],
-  );
+const pulseAnimation: CSSAnimationProperties = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.55 } },
+  animationDuration: 800,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
+/** Pulsing cards for a first load. */
+export function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactElement {
+  const isAnimated = !useReducedMotion();
   return (
-    <Animated.View style={animatedStyle}>
+    <Animated.View style={isAnimated && pulseAnimation}>
       <View accessible role="progressbar" aria-label="Loading" aria-busy className="gap-3">
         {Array.from({ length: rowCount }, (_, index) => (
           <Card key={index} className="flex-row items-center">

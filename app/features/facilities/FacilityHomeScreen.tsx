@@ -5,7 +5,7 @@ import { Banner, Header, IconButton, Screen, ScreenScroll } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
 import { useCurrentTime } from '@/context/useCurrentTime';
 import { useUserData } from '@/context/UserDataContext';
-import { useFacilityDownload, useUnits } from '@/data';
+import { useFacilityDownload, useSyncStatus, useUnits } from '@/data';
 import { SyncBanner } from '@/features/syncStatus/SyncBanner';
 import { WalkCard } from '@/features/walks/WalkCard';
 import { statusTones } from '@/theme';
@@ -23,18 +23,21 @@ export function FacilityHomeScreen(): ReactElement {
   const now = useCurrentTime();
   const units = useUnits(facility.id).data;
   const download = useFacilityDownload(facility.id).data;
-  const pulledAt = download?.isReadyOffline ? download.pulledAt : null;
+  const pulledAt = download?.pulledAt ?? null;
+  const isDownloading = useSyncStatus((status) => pulledAt === null && status.isPulling);
   const staleWarning = formatStaleFmsWarning(facility, now);
+
+  function formatDownloadState(): string {
+    if (pulledAt)
+      return `Ready offline · updated ${formatTimestamp(pulledAt, facility.timezone, now)}`;
+    return isDownloading ? 'Downloading for offline use…' : 'Not downloaded yet';
+  }
 
   return (
     <Screen>
       <Header
         title={facility.name}
-        subtitle={
-          pulledAt
-            ? `Ready offline · updated ${formatTimestamp(pulledAt, facility.timezone, now)}`
-            : download && 'Not downloaded yet'
-        }
+        subtitle={download && formatDownloadState()}
         titleAction={{
           label: 'switch facility',
           onPress: () => navigation.navigate('FacilityPicker'),

@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+import axios from 'axios';
+
+import { pressSignIn, renderSignedOutApp } from '@tests/support/sessionSteps';
+import type { Stack } from '@tests/support/stack';
+
+import { startSmallStack } from './steps';
+
+describe('a server with several organizations', () => {
+  let stack: Stack;
+
+  /** Submits the backend's work email page, and returns the URL that it redirects to. */
+  async function submitWorkEmail(pageUrl: string, email: string): Promise<string> {
+    const [formUrl, query] = pageUrl.split('?');
+    const response = await axios.post(formUrl, `${query}&email=${encodeURIComponent(email)}`, {
+      maxRedirects: 0,
+      validateStatus: (status) => status === 303,
+    });
+    return response.headers.location;
+  }
+
+  async function signInWithEmail(email: string) {
+    const { services } = await renderSignedOutApp(stack);
+    services.authBrowser.openSession = async (url) =>
+      stack.authorize(await submitWorkEmail(url, email), 'staff');
+    await pressSignIn();
+  }
+
+  beforeEach(async () => {
+    stack = await startSmallStack({
+      editConfig({ organizations }) {
+        const base = { ...organizations[0], fms_connections: [] };
+        organizations.push(
+          { ...base, id: 'valley', name: 'Valley Storage', email_domains: ['valley.example'] },
+          {
+            ...base,
+            id: 'coast',
+            name: 'Coast Storage',
+            email_domains: ['coast.example'],
+            sso_enabled: false,
+          },
+        );
+      },
+    });
+  });
+  afterEach(() => stack.stop());
+
+  it('signs in to the organization of the work email', async () => {
+    await signInWithEmail(' Staff@Example.com ');
+
+    await screen.findByText('Cedar Park');
+    expect(screen.getByText('Summit Storage')).toBeVisible();
+  });
+
+  it("does not resolve a facility code to another organization's facility", async () => {
+    await signInWithEmail('staff@valley.example');
+
+    expect(await screen.findByText('No facilities assigned')).toBeVisible();
+  });
+
+  it('refuses the organization whose SSO is disabled', async () => {
+    await signInWithEmail('staff@coast.example');
+
+    expect(await screen.findByText('Your account is inactive or SSO is not enabled')).toBeVisible();
+  });
+});

@@ -1,0 +1,36 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { MountedApp } from '@tests/support/mountApp';
+import { buildFacility, startStack, type Stack, type StackOptions } from '@tests/support/stack';
+import { openUnit, pressControl, startFullWalk } from '@tests/support/walkSteps';
+
+export const NOTE_TEXT = 'Hasp is loose.';
+
+/** Starts a stack whose only facility is Cedar Park, with units 1 to 5. */
+export function startSmallStack(options?: StackOptions): Promise<Stack> {
+  const facility = buildFacility({ code: 'cedar-park', name: 'Cedar Park', unitCount: 5 });
+  return startStack({ facilities: [facility], ...options });
+}
+
+/** Starts a walk and adds a note, both offline, and stays on Unit detail. */
+export async function queueNote(app: MountedApp): Promise<void> {
+  app.setOffline(true);
+  await startFullWalk();
+  await openUnit('1');
+  await pressControl('Add note');
+  fireEvent.changeText(await screen.findByLabelText('Note'), NOTE_TEXT);
+  await pressControl('Save note');
+  await screen.findByText(NOTE_TEXT);
+}
+
+export async function reconnectAfterExpiry(app: MountedApp, stack: Stack): Promise<void> {
+  await stack.query("UPDATE sessions SET expires_at = now() - interval '1 minute'");
+  app.setOffline(false);
+  await screen.findByText('Your session has expired');
+}
+
+export function queryNotes(stack: Stack) {
+  return stack.query(
+    'SELECT text, users.name AS author FROM notes JOIN users ON users.id = author_id',
+  );
+}
