@@ -1,0 +1,23 @@
+import { buildWalkComplete } from '@tests/support/operations';
+import type { Stack } from '@tests/support/stack';
+import { startStackClient } from '@tests/support/SyncClient';
+import { waitUntil } from '@tests/support/waitUntil';
+
+/** Completes a walk with automatic email on. */
+export async function queueReport(stack: Stack, recipients = ['owner@example.com']) {
+  const client = await startStackClient(stack);
+  await client.enqueue({ kind: 'reportSetting.update', payload: { autoEmail: true, recipients } });
+  await client.enqueue(buildWalkComplete(await client.startWalk()));
+  await client.drainOutbox();
+}
+
+/** Returns the first row of `report_sends` that satisfies the SQL `condition`. */
+export function waitForSend(stack: Stack, condition = "state <> 'queued'") {
+  return waitUntil(
+    async () => (await stack.query(`SELECT * FROM report_sends WHERE ${condition}`))[0],
+  );
+}
+
+export function listDeliveredRecipients(stack: Stack) {
+  return stack.mail.messages.flatMap((message) => message.recipients).sort();
+}
