@@ -14,6 +14,9 @@ use super::{
 pub struct ChangesPage {
     /// The current facility and the user's permissions there, on every page.
     pub facility: Facility,
+    /// The greatest version of any group, deleted ones included. While it is unchanged, so are
+    /// the groups and their units.
+    pub groups_version: i64,
     /// Whether the request's cursor was issued under other permissions.
     pub permissions_changed: bool,
     /// Replaces all cached templates; null when they are unchanged.
@@ -36,9 +39,10 @@ pub struct ChangesPage {
 
 impl ChangesPage {
     /// Creates a page without records.
-    pub fn new(facility: Facility) -> Self {
+    pub fn new(facility: Facility, groups_version: i64) -> Self {
         Self {
             facility,
+            groups_version,
             permissions_changed: false,
             checklist_templates: None,
             report_setting: None,

@@ -36,8 +36,13 @@ pub async fn list_changes(
 ) -> ApiResult<ChangesPage> {
     let previous_cursor = encoded_cursor.map(Cursor::decode).transpose()?;
     let mut snapshot = state.pool.begin_with(BEGIN_SNAPSHOT).await?;
-    let facility_version = sqlx::query_scalar!(
-        "SELECT version FROM facility_versions WHERE facility_id = $1",
+    let versions = sqlx::query!(
+        r#"SELECT version AS facility,
+                  (SELECT coalesce(max(version), 0)
+                   FROM unit_groups
+                   WHERE facility_id = $1) AS "groups!"
+           FROM facility_versions
+           WHERE facility_id = $1"#,
         access.facility_id,
     )
     .fetch_one(&mut *snapshot)
@@ -47,22 +52,22 @@ pub async fn list_changes(
         .pop()
         .context("the authorized facility is missing")?;
 
-    let mut page = ChangesPage::new(facility);
-    let mut cursor = Cursor::resume(previous_cursor, facility_version, access.permissions);
+    let mut page = ChangesPage::new(facility, versions.groups);
+    let mut cursor = Cursor::resume(previous_cursor, versions.facility, access.permissions);
     page.permissions_changed = cursor.update_permissions(access.permissions);
     let templates = get_checklist_templates(&state.config, &user.org_id);
     if cursor.update_templates(templates) {
         page.checklist_templates = Some(templates.to_vec());
     }
-    if cursor.has_rows_until(facility_version) {
+    if cursor.has_rows_until(versions.facility) {
         let selection = Selection::load(&mut snapshot, access, &cursor, state.clock.now()).await?;
         cursor.position = fill_page(&mut snapshot, &selection, &mut page).await?;
     }
     snapshot.commit().await?;
 
     if cursor.position.is_none() {
-        cursor.finish_pull(facility_version);
-        page.facility_version = Some(facility_version);
+        cursor.finish_pull(versions.facility);
+        page.facility_version = Some(versions.facility);
     }
     page.cursor = cursor.encode();
     Ok(page)

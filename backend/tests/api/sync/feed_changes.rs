@@ -14,7 +14,7 @@ async fn pull_repeats_no_unchanged_record(pool: PgPool) {
     let empty_page = ChangesPage {
         cursor: page.cursor.clone(),
         facility_version: version,
-        ..ChangesPage::new(page.facility.clone())
+        ..ChangesPage::new(page.facility.clone(), page.groups_version)
     };
     assert_eq!(page, empty_page);
 }
@@ -109,6 +109,26 @@ async fn walk_of_a_colleague_is_sent_with_its_issues_on_completion(pool: PgPool)
     colleague.apply_items([build_walk_complete(walk_id)]).await;
 
     assert_eq!(count_walk_records(&device.pull_page(&cursor).await), [1; 4]);
+}
+
+#[sqlx::test]
+async fn groups_version_ignores_outbox_writes(pool: PgPool) {
+    let device = Device::start(pool).await;
+
+    device.create_completed_walk(&["ok"]).await;
+
+    assert_eq!(device.pull_first_page().await.groups_version, 1);
+}
+
+#[sqlx::test]
+async fn groups_version_follows_a_deleted_group(pool: PgPool) {
+    let device = Device::start(pool).await;
+
+    device
+        .execute_sql("UPDATE unit_groups SET deleted = true, version = 2")
+        .await;
+
+    assert_eq!(device.pull_first_page().await.groups_version, 2);
 }
 
 #[sqlx::test]
