@@ -11,3 +11,6 @@ export type PreviewPermission = 'camera' | 'library';
 export function getDenialKey(permission: PreviewPermission): string {
   return `preview.denied.${permission}`;
 }
+
+/** The localStorage key of the simulated system font scale. */
+export const FONT_SCALE_KEY = 'preview.fontScale';

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import {
+  Dimensions,
+  StyleSheet,
+  Text,
+  TextInput,
+  useWindowDimensions,
+  type TextProps,
+} from 'react-native';
+
+import { FONT_SCALE_KEY } from './protocol';
+
+interface ForwardRefComponent {
+  render: (props: TextProps, ref: unknown) => ReactNode;
+}
+
+function applyStoredFontScale(): void {
+  Dimensions.get('window').fontScale = Number(localStorage.getItem(FONT_SCALE_KEY) ?? 1);
+}
+
+function addFontScaling(component: ForwardRefComponent): void {
+  const { render } = component;
+  component.render = function ScaledText(props, ref) {
+    const { allowFontScaling = true, maxFontSizeMultiplier, style } = props;
+    const { fontScale } = useWindowDimensions();
+    if (!allowFontScaling || fontScale === 1) return render(props, ref);
+    const scale = Math.min(fontScale, maxFontSizeMultiplier ?? Infinity);
+    const { fontSize = 16, lineHeight } = StyleSheet.flatten(style) ?? {};
+    const scaledStyle = {
+      fontSize: fontSize * scale,
+      lineHeight: lineHeight && lineHeight * scale,
+    };
+    return render({ ...props, style: [style, scaledStyle] }, ref);
+  };
+}
+
+/** react-native-web has no system font size. This reads one from localStorage on each resize. */
+export function simulateFontScale(): void {
+  applyStoredFontScale();
+  Dimensions.addEventListener('change', applyStoredFontScale);
+  for (const component of [Text, TextInput])
+    addFontScaling(component as unknown as ForwardRefComponent);
+}
