@@ -56,9 +56,9 @@ export function FacilityHomeScreen(): ReactElement {
         }
       />
       <ScreenScroll onRefresh={() => sync.refresh()}>
-        <SyncBanner />
         {pulledAt && units ? (
           <>
+            <SyncBanner />
             <WalkCard />
             {staleWarning !== null && (
               <Banner tone={statusTones.stale} icon="time-outline" message={staleWarning} />

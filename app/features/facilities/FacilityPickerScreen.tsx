@@ -78,7 +78,7 @@ export function FacilityPickerScreen({
                 isAnnounced
               />
             )}
-            <SyncBanner />
+            {(facilities.length > 0 || unassignedFacilityName !== null) && <SyncBanner />}
             {facilities.length > 0 && (
               <SearchField label="Search facilities" value={query} onChangeText={setQuery} />
             )}

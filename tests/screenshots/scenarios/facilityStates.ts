@@ -18,7 +18,7 @@ async function capturePickerStates(app: AppDriver): Promise<void> {
   await app.setOffline(true);
   await route.abort();
   await app.page.unrouteAll();
-  await app.waitForText('Connect to download');
+  await app.waitForText('Connect once to download');
   await app.captureScreen('picker-offline');
   await app.setOffline(false);
 

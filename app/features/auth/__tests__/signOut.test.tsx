@@ -43,7 +43,7 @@ it("deletes the user's outbox and cache", async () => {
 
   await saveSession(app.services, { user: app.api.user, token: 'next-token' });
   await app.restart();
-  await screen.findByText('Connect to download your facilities.');
+  await screen.findByText(/^Connect once to download your facilities/);
   expect(await app.querySqlite('SELECT id FROM outbox UNION SELECT id FROM units')).toEqual([]);
 });
 
