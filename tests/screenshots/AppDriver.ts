@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import type { Locator, Page } from 'playwright-core';
 
+import { FONT_SCALE_KEY } from '../../dev/preview/protocol';
 import type { Stack } from '../../dev/stack';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import type { Variant } from './variants';
@@ -82,8 +83,15 @@ export class AppDriver {
     await this.applyVariant(this.variants[0]);
   }
 
-  private async applyVariant({ colorScheme, viewport }: Variant): Promise<void> {
+  private async applyVariant({ colorScheme, viewport, fontScale = 1 }: Variant): Promise<void> {
     await this.page.emulateMedia({ colorScheme });
     await this.page.setViewportSize(viewport);
+    await this.page.evaluate(
+      ([key, value]) => {
+        localStorage.setItem(key, value);
+        visualViewport?.dispatchEvent(new Event('resize'));
+      },
+      [FONT_SCALE_KEY, String(fontScale)],
+    );
   }
 }
