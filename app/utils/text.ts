@@ -6,15 +6,15 @@ export const TEXT_LIMITS = { note: 2000, title: 120, description: 2000, outcome:
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 
 // PostgreSQL rejects U+0000, serde_json rejects lone surrogates, and iOS dictation leaves U+FFFC.
-// With the `u` flag the surrogate range does not match the halves of a valid pair.
+// The group keeps valid pairs; Babel's translation of the `u` flag misses some lone surrogates.
 const UNSUPPORTED_CHARACTERS =
-  /[\u0000-\u0008\u000E-\u001F\u007F-\u009F\uD800-\uDFFF\uFEFF\uFFFC]/gu;
+  /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\u0000-\u0008\u000E-\u001F\u007F-\u009F\uD800-\uDFFF\uFEFF\uFFFC]/g;
 
 const INVISIBLE_TEXT = /^[\s\u200B-\u200F\u2060]*$/;
 
 /** Normalizes line breaks, removes unsupported characters and trims. Invisible text becomes empty. */
 export function cleanText(text: string): string {
-  const cleaned = text.replace(LINE_BREAKS, '\n').replace(UNSUPPORTED_CHARACTERS, '').trim();
+  const cleaned = text.replace(LINE_BREAKS, '\n').replace(UNSUPPORTED_CHARACTERS, '$1').trim();
   return INVISIBLE_TEXT.test(cleaned) ? '' : cleaned;
 }
 

@@ -11,7 +11,7 @@ import { getAuthorizedSource, webSocket } from './authorization';
 import { datePicker } from './datePicker';
 import { openFiles } from './files';
 import { camera, createLibrary, openSettings } from './media';
-import { network } from './network';
+import { createNetwork } from './network';
 import { pdf } from './pdf';
 import { API_PATH } from './protocol';
 import { sqlite } from './sqlite';
@@ -29,7 +29,7 @@ export async function createPreviewServices(): Promise<Services> {
     keyValueStore: AsyncStorage,
     authBrowser,
     links: { getInitialUrl: async () => null, subscribe: () => noop },
-    network,
+    network: createNetwork(),
     appState,
     webSocket,
     haptics: { play: noop },

@@ -1,12 +1,17 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { NetworkService } from '@/platform/types';
 
-export const network: NetworkService = {
-  subscribe(listener) {
-    const controller = new AbortController();
-    const reportState = (): void => listener(navigator.onLine);
-    window.addEventListener('online', reportState, { signal: controller.signal });
-    window.addEventListener('offline', reportState, { signal: controller.signal });
-    reportState();
-    return () => controller.abort();
-  },
-};
+export function createNetwork(): NetworkService {
+  // `navigator.onLine` is false on a machine with only a loopback interface.
+  const store = createStore(() => true);
+  window.addEventListener('online', () => store.setState(true));
+  window.addEventListener('offline', () => store.setState(false));
+
+  return {
+    subscribe(listener) {
+      listener(store.getState());
+      return store.subscribe((isOnline) => listener(isOnline));
+    },
+  };
+}

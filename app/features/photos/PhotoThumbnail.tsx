@@ -27,6 +27,7 @@ export function PhotoThumbnail({ photo, size }: PhotoThumbnailProps): ReactEleme
       <Icon name="image-outline" size={24} color="muted-inset" />
       {source ? (
         <Image
+          testID="photo-thumbnail"
           source={source}
           onError={onError}
           style={StyleSheet.absoluteFill}

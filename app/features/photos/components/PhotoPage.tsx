@@ -2,6 +2,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { Banner, Spinner } from '@/components';
+import { useSyncStatus } from '@/data';
 import type { ImageSize } from '@/platform/types';
 import { fitWithin } from '@/utils/imageSize';
 
@@ -20,9 +21,6 @@ export function PhotoPage({
   const fullSize = usePhotoImage(photo);
   const [isLoaded, setIsLoaded] = useState(false);
   const markLoaded = useCallback(() => setIsLoaded(true), []);
-  const unavailableMessage = photo.storagePath
-    ? 'Connect to see this photo in full size.'
-    : "This photo hasn't been uploaded yet.";
 
   return (
     <View
@@ -45,12 +43,25 @@ export function PhotoPage({
         />
       ) : null}
       {fullSize.source === null ? (
-        <View className="w-72">
-          <Banner tone="gray" icon="cloud-offline-outline" message={unavailableMessage} />
-        </View>
+        <UnavailableBanner photo={photo} />
       ) : (
         !isLoaded && <Spinner size="large" color="on-solid" label="Loading photo" />
       )}
+    </View>
+  );
+}
+
+function UnavailableBanner({ photo }: { photo: DisplayPhoto }): ReactElement {
+  const message = useSyncStatus(({ isOffline, isSessionExpired }) => {
+    if (!photo.storagePath) return "This photo hasn't been uploaded yet.";
+    if (isSessionExpired) return 'Sign in again to see this photo in full size.';
+    return isOffline
+      ? 'Connect to see this photo in full size.'
+      : "This photo didn't load. Open it again.";
+  });
+  return (
+    <View className="w-72">
+      <Banner tone="gray" icon="cloud-offline-outline" message={message} />
     </View>
   );
 }
