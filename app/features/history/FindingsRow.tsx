@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
@@ -17,7 +17,11 @@ interface FindingsRowProps extends WalkUnitRowProps {
 }
 
 /** A unit with its reasons, failed checklist items, notes and first photo. */
-export function FindingsRow({ unit, checklistItems, onSelect }: FindingsRowProps): ReactElement {
+export const FindingsRow = memo(function FindingsRow({
+  unit,
+  checklistItems,
+  onSelect,
+}: FindingsRowProps): ReactElement {
   const resultLabels = listResultLabels(unit);
   const failures = getFailedItems(unit, checklistItems)
     .map((item) => `Failed: ${item.label}`)
@@ -58,4 +62,4 @@ export function FindingsRow({ unit, checklistItems, onSelect }: FindingsRowProps
       )}
     </Touchable>
   );
-}
+});

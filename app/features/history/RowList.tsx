@@ -45,6 +45,7 @@ export function RowList({ rows, ...listProps }: RowListProps): ReactElement {
       data={rows}
       renderItem={({ item }) => item.render()}
       initialNumToRender={16}
+      windowSize={9}
       {...listProps}
     />
   );

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { Badge, Icon, Text, Touchable } from '@/components';
+import { Badge, Icon, Text, Touchable, useIsLargeText } from '@/components';
 import { CHECK_RESULT_LABELS, formatUnitLocation } from '@/features/units/unitLabels';
 import { statusTones } from '@/theme';
 import { formatCount } from '@/utils/plural';
@@ -12,7 +12,11 @@ export interface WalkUnitRowProps {
   onSelect: (unitId: string) => void;
 }
 
-export function WalkUnitRow({ unit, onSelect }: WalkUnitRowProps): ReactElement {
+export const WalkUnitRow = memo(function WalkUnitRow({
+  unit,
+  onSelect,
+}: WalkUnitRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const details = [
     formatUnitLocation(unit.groupName, unit.size),
     unit.notes.length > 0 && formatCount(unit.notes.length, 'note'),
@@ -21,6 +25,7 @@ export function WalkUnitRow({ unit, onSelect }: WalkUnitRowProps): ReactElement 
     .filter(Boolean)
     .join(' · ');
   const resultLabel = CHECK_RESULT_LABELS[unit.result];
+  const badge = <Badge label={resultLabel} tone={statusTones[unit.result]} />;
   return (
     <Touchable
       aria-label={`Unit ${unit.number}, ${resultLabel}`}
@@ -35,9 +40,10 @@ export function WalkUnitRow({ unit, onSelect }: WalkUnitRowProps): ReactElement 
         <Text variant="secondary" className="max-w-full">
           {details}
         </Text>
+        {isLargeText && badge}
       </View>
-      <Badge label={resultLabel} tone={statusTones[unit.result]} />
+      {!isLargeText && badge}
       <Icon name="chevron-forward" color="muted" />
     </Touchable>
   );
-}
+});

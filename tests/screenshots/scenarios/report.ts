@@ -3,6 +3,7 @@ import type { Scenario } from '../runScenario';
 
 async function captureEmail(app: AppDriver): Promise<void> {
   await app.pressControl('Email now');
+  await app.captureScreen('report-email');
   await app.fillField('Email addresses', 'owner@example.com; office@example');
   await app.pressControl('Send report');
   await app.captureScreen('report-email-invalid');
@@ -11,6 +12,7 @@ async function captureEmail(app: AppDriver): Promise<void> {
   await app.scrollToText('1 other recipient got it');
   await app.captureScreen('report-email-failed');
   await app.pressControl(/Send again$/);
+  await app.captureScreen('report-email-again');
   await app.fillField('Email addresses', 'defer@example.com');
   await app.pressControl('Send report');
   await app.waitForText('Email delayed');

@@ -82,12 +82,15 @@ export function buildAuditTab(
   pages: CachedPagesResult<Schemas['AuditPage']>,
   isSynced: boolean,
 ): TabContent {
+  const events = pages.data?.flatMap((page) => page.events) ?? [];
   const scope = walk.groupIds.length === 0 ? 'All groups' : listGroupNames(units).join(' · ');
   return {
     rows: buildCardRows({
       key: 'audit',
-      items: pages.data?.flatMap((page) => page.events) ?? [],
-      renderItem: (event) => <AuditEventRow event={event} walk={walk} scope={scope} />,
+      items: events,
+      renderItem: (event, index) => (
+        <AuditEventRow event={event} previousEvent={events[index - 1]} walk={walk} scope={scope} />
+      ),
     }),
     ListEmptyComponent: isSynced ? (
       <QueryFallback query={pages} subject="the audit trail" />

@@ -122,6 +122,18 @@ describe('Email now', () => {
     expect(app.listSentRecipients()).toEqual([['owner@example.com']]);
   });
 
+  it('sends a second email when it is pressed again later', async () => {
+    const app = await openReport({ reportSetting });
+    await pressControl('Email now');
+    await screen.findByText('Sending to 1 recipient…');
+    await waitFor(() => expect(screen.getByLabelText('Email now')).toBeEnabled());
+    app.services.clock.advanceTime(60_000);
+
+    await pressControl('Email now');
+
+    await waitFor(() => expect(app.listSentRecipients()).toHaveLength(2));
+  });
+
   it('asks for recipients where none are saved', async () => {
     const app = await openReport();
     await pressControl('Email now');
