@@ -60,7 +60,7 @@ export async function readNotes(
 export async function readPhotos(
   sql: SqlConnection,
   scope: AttachmentScope,
-  { user, photoDirectory }: ReadContext,
+  { user }: ReadContext,
 ): Promise<LocalPhoto[]> {
   if ('actionId' in scope) return [];
   const filter = await buildFilter(sql, scope);
@@ -68,7 +68,6 @@ export async function readPhotos(
     await selectRecords(sql, 'photos', filter),
     await selectEntriesOfKinds(sql, ['photo.add', 'photo.upload', 'photo.delete'], filter),
     user,
-    photoDirectory,
   );
 }
 

@@ -26,8 +26,6 @@ export interface CachedQueryResult<Data> extends RequestState {
   data: Data | undefined;
   /** True while there is neither data nor an error to show. */
   isLoading: boolean;
-  /** True if `data` is not the answer to the latest request. */
-  isFromCache: boolean;
 }
 
 export interface CachedPagesResult<Page> extends CachedQueryResult<Page[]> {
@@ -84,7 +82,6 @@ function useStoredResponse<Data>(
     error: stored.isLoading ? null : error,
     isLoading: data === undefined && (stored.isLoading || isFetching),
     isFetching,
-    isFromCache: data !== undefined && (response === undefined || error !== null),
     refetch,
   };
 }

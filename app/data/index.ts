@@ -27,7 +27,7 @@ export { useChecklistTemplates, useFacilities, useFacilityDownload } from './fac
 export { useReportSends, useReportSetting } from './reports';
 export { useFailedItemCount, useRefresh, useSyncStatus } from './syncStatus';
 export { useTasks } from './tasks';
-export { useGroups, useUnit, useUnits } from './units';
+export { useGroups, useUnits } from './units';
 export { useDraft } from './useDraft';
 export { useEnqueue } from './useEnqueue';
 export type { WalkChecks } from './walkChecks';

@@ -6,13 +6,20 @@ import type { CheckKey, DataChange, DataTopic } from '@/sync/dataChange';
 import { readChecks, updateWalkChecks, type WalkChecksState } from './walkChecks';
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       // SQLite needs no network, and its data goes stale only through `applyDataChange`.
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  // A cached error would be thrown again, without a new read, when the error boundary retries.
+  const queryCache = queryClient.getQueryCache();
+  queryCache.subscribe(({ type, query }) => {
+    const isUnobserved = type === 'observerRemoved' && query.getObserversCount() === 0;
+    if (isUnobserved && query.state.status === 'error') queryCache.remove(query);
+  });
+  return queryClient;
 }
 
 /** A read in progress may predate the change, and would be reused or overwrite a newer value. */

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Schemas } from '@/api/types';
-import { selectJsonRow, selectJsonRows } from '@/database/queries';
+import { selectJsonRows } from '@/database/queries';
 import type { SqlConnection } from '@/platform/types';
 
 import { shareRecordsById, useLocalQuery } from './useLocalQuery';
@@ -37,10 +37,4 @@ export function useUnits(facilityId: string | undefined): UseQueryResult<Schemas
   return useLocalQuery(['units', 'list'], facilityId, readUnits, {
     structuralSharing: shareRecordsById,
   });
-}
-
-export function useUnit(unitId: string | undefined): UseQueryResult<Schemas['Unit'] | null> {
-  return useLocalQuery(['units', 'byId'], unitId, (sql, id) =>
-    selectJsonRow<Schemas['Unit']>(sql, 'SELECT data FROM units WHERE id = ?', [id]),
-  );
 }

@@ -10,7 +10,7 @@ import { type UserData, useUserData } from '@/context/UserDataContext';
 import type { SqlConnection } from '@/platform/types';
 import type { DataTopic } from '@/sync/dataChange';
 
-export type ReadContext = Pick<UserData, 'user' | 'photoDirectory'>;
+export type ReadContext = Pick<UserData, 'user'>;
 
 type LocalQueryOptions<Data, Selected> = Pick<
   UseQueryOptions<Data, Error, Selected>,

@@ -90,8 +90,7 @@ export class SyncClient {
     read: (sql: SqlConnection, argument: Argument, context: ReadContext) => Promise<Data>,
     argument: Argument,
   ): Promise<Data> {
-    const context = { user: this.session.user, photoDirectory: this.storage.photoDirectory };
-    return this.storage.database.read((sql) => read(sql, argument, context));
+    return this.storage.database.read((sql) => read(sql, argument, this.session));
   }
 
   readOutbox(): Promise<OutboxEntry[]> {

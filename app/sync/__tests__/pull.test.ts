@@ -83,6 +83,13 @@ describe('changes', () => {
     expect(api.requests.filter(({ path }) => !path.endsWith('/changes'))).toEqual([]);
   });
 
+  it('confirms a write without requesting the groups', async () => {
+    const { api, client, owner } = await startSyncedWalk();
+    await client.enqueue(buildNoteAdd(owner));
+    await client.drainOutbox();
+    expect(api.getRequests(/groups/)).toEqual([]);
+  });
+
   it('keeps an acknowledged item until the last page', async () => {
     const { api, client, owner } = await startSyncedWalk();
     api.setRoute('get', '/facilities/{facilityId}/changes', ({ query }) =>

@@ -1,14 +1,11 @@
 import type { FailureCode } from '@/api/errorMessages';
 import type { Schemas } from '@/api/types';
-import { getPhotoPath } from '@/utils/photoPaths';
 
 import type { OutboxEntry } from '../outbox/types';
 import { type Author, getSyncState, type Local } from './syncState';
 
 /** `syncState` stays `pending` until the bytes from this device are uploaded. */
 export type LocalPhoto = Local<Schemas['Photo']> & {
-  /** The full-size file, for as long as this device holds it. */
-  localPath: string | null;
   errorCode: FailureCode | null;
 };
 
@@ -16,11 +13,10 @@ export function overlayPhotos(
   cached: readonly Schemas['Photo'][],
   entries: readonly OutboxEntry<'photo.add' | 'photo.upload' | 'photo.delete'>[],
   author: Author,
-  photoDirectory: string,
 ): LocalPhoto[] {
   const photos = new Map<string, LocalPhoto>();
   for (const photo of cached) {
-    photos.set(photo.id, { ...photo, syncState: 'synced', localPath: null, errorCode: null });
+    photos.set(photo.id, { ...photo, syncState: 'synced', errorCode: null });
   }
   for (const entry of entries) {
     if (entry.kind === 'photo.delete') continue;
@@ -35,7 +31,6 @@ export function overlayPhotos(
       authorName: author.name,
       takenAt: entry.deviceAt,
       syncState: getSyncState(entry),
-      localPath: getPhotoPath(photoDirectory, photoId),
       errorCode: entry.errorCode,
     });
   }

@@ -36,33 +36,34 @@ export async function pullFacilityList(context: SyncContext): Promise<string[]> 
   return changedFacilityIds;
 }
 
-/** Returns true after the last page. */
-async function pullChangesPage(context: SyncContext, facilityId: string): Promise<boolean> {
-  const state = await context.database.read((sql) => readPullState(sql, facilityId));
-  const page = await context.api.request('get', '/facilities/{facilityId}/changes', {
-    path: { facilityId },
-    query: { cursor: state?.cursor },
-  });
-  // A version goes back only when the server's database is restored from a backup.
-  if ((page.facilityVersion ?? Infinity) < (state?.version ?? 0)) {
-    await commitChange(context, async (sql) => {
-      await resetFacility(sql, facilityId);
-      return { change: FULL_CHANGE };
+/** Reads the changes feed to its last page, and returns whether the cached units are current. */
+async function pullChanges(context: SyncContext, facilityId: string): Promise<boolean> {
+  for (;;) {
+    const state = await context.database.read((sql) => readPullState(sql, facilityId));
+    const page = await context.api.request('get', '/facilities/{facilityId}/changes', {
+      path: { facilityId },
+      query: { cursor: state?.cursor },
     });
-    return false;
+    // A version goes back only when the server's database is restored from a backup.
+    if ((page.facilityVersion ?? Infinity) < (state?.version ?? 0)) {
+      await commitChange(context, async (sql) => {
+        await resetFacility(sql, facilityId);
+        return { change: FULL_CHANGE };
+      });
+      continue;
+    }
+    await commitChange(context, (sql) => saveChangesPage(sql, page));
+    const isLastPage = typeof page.facilityVersion === 'number';
+    if (isLastPage) {
+      return !page.permissionsChanged && page.groupsVersion <= (state?.unitsVersion ?? -1);
+    }
   }
-  await commitChange(context, (sql) => saveChangesPage(sql, page));
-  return typeof page.facilityVersion === 'number';
 }
 
 export async function pullFacility(context: SyncContext, facilityId: string): Promise<void> {
   const { database, services, store } = context;
-  let hasLastPage = false;
-  while (!hasLastPage) hasLastPage = await pullChangesPage(context, facilityId);
-
-  const state = await database.read((sql) => readPullState(sql, facilityId));
-  // A change to a group or unit also raises the facility's version.
-  if (state?.unitsVersion !== state?.version) await pullUnits(context, facilityId);
+  const hasCurrentUnits = await pullChanges(context, facilityId);
+  if (!hasCurrentUnits) await pullUnits(context, facilityId);
 
   const pulledAt = services.clock.now().toISOString();
   await database.write((sql) =>

@@ -62,14 +62,12 @@ export function listChanges(
     checklistTemplates: afterVersion < database.version ? database.checklistTemplates : null,
     reportSetting: canReports ? database.reportSetting : null,
     walks: database.getRecords('walks', afterVersion).filter(isInFacility),
-    unitChecks: database
-      .getRecords('unitChecks', afterVersion)
-      .map((check) => ({
-        ...check,
-        issueReasons: check.issueReasons.filter(
-          (reason) => canDelinquency || reason !== 'paidStillOverlocked',
-        ),
-      })),
+    unitChecks: database.getRecords('unitChecks', afterVersion).map((check) => ({
+      ...check,
+      issueReasons: check.issueReasons.filter(
+        (reason) => canDelinquency || reason !== 'paidStillOverlocked',
+      ),
+    })),
     notes: database.getRecords('notes', afterVersion).filter(isOwnerVisible),
     photos: database.getRecords('photos', afterVersion).filter(isOwnerVisible),
     deletedPhotoIds: database.getDeletedIds('photos', afterVersion),
@@ -80,5 +78,6 @@ export function listChanges(
     reportSends: canReports ? database.getRecords('reportSends', afterVersion) : [],
     cursor: `${database.version}/${permissions}`,
     facilityVersion: database.version,
+    groupsVersion: database.unitsVersion,
   };
 }
