@@ -5,6 +5,7 @@ import { useColors, type Tone } from '@/theme';
 
 import { useAnnouncement } from './announcements';
 import { Icon, type IconName } from './Icon';
+import { useIsLargeText } from './layoutHooks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,10 +32,16 @@ export function Banner({
   isAnnounced = false,
 }: BannerProps): ReactElement {
   const colors = useColors();
+  const isStacked = useIsLargeText();
   const color = `${tone}-text` as const;
   const label = [title, message, trailingLabel].filter(Boolean).join(' ');
   useAnnouncement(isAnnounced ? label : null);
 
+  const trailingText = trailingLabel !== undefined && (
+    <Text variant="label" color={color}>
+      {trailingLabel}
+    </Text>
+  );
   const content = (
     <View
       className="min-h-10 flex-row items-center gap-2 rounded-field px-3 py-2.5"
@@ -50,12 +57,9 @@ export function Banner({
         <Text variant="secondary" weight={title ? 'regular' : 'medium'} color={color}>
           {message}
         </Text>
+        {isStacked && trailingText}
       </View>
-      {trailingLabel !== undefined && (
-        <Text variant="label" color={color} className="max-w-[40%] text-right">
-          {trailingLabel}
-        </Text>
-      )}
+      {!isStacked && trailingText}
     </View>
   );
   if (!onPress) return content;

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from './layoutHooks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -41,11 +42,16 @@ export function SegmentedControl<Value extends string>({
   isDisabled = false,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className={clsx('flex-row rounded-field bg-inset px-1', className)}
+      className={clsx(
+        'max-w-full flex-row rounded-field bg-inset px-1',
+        isLargeText && 'flex-wrap',
+        className,
+      )}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

@@ -1,8 +1,8 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useColors } from '@/theme';
-
+import { useIsLargeText } from './layoutHooks';
 import { RowContent, type RowContentProps } from './ListRow';
 import { Touchable } from './Touchable';
 
@@ -11,9 +11,9 @@ interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'l
   onChange: (isChecked: boolean) => void;
 }
 
-/** The whole row is the control, because the native switch is smaller than 48 dp. */
+/** The whole row is the control; the switch only shows its state. */
 export function SwitchRow({ isChecked, onChange, ...content }: SwitchRowProps): ReactElement {
-  const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="switch"
@@ -24,15 +24,15 @@ export function SwitchRow({ isChecked, onChange, ...content }: SwitchRowProps): 
       className="min-h-[52px] flex-row items-center gap-3 px-4 py-3"
     >
       <View className="flex-1">
-        <RowContent {...content} />
+        <RowContent {...content} leading={!isLargeText && content.leading} />
       </View>
-      <View aria-hidden style={{ pointerEvents: 'none' }}>
-        <Switch
-          value={isChecked}
-          thumbColor={colors['on-solid']}
-          trackColor={{ false: colors['gray-solid'], true: colors.primary }}
-          ios_backgroundColor={colors['gray-solid']}
-        />
+      <View
+        className={clsx(
+          'w-[50px] rounded-full p-0.5',
+          isChecked ? 'items-end bg-primary' : 'items-start bg-gray-solid',
+        )}
+      >
+        <View className="size-[26px] rounded-full bg-on-solid" />
       </View>
     </Touchable>
   );
