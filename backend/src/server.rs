@@ -5,11 +5,11 @@ use std::path::Path;
 use std::sync::Arc;
 use std::time::Duration;
 
-use anyhow::Context;
+use anyhow::{Context, anyhow};
 use axum::serve::ListenerExt;
 use secrecy::ExposeSecret;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
-use sqlx::{ConnectOptions, Connection, PgPool};
+use sqlx::{ConnectOptions, Connection, PgConnection, PgPool};
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
@@ -89,20 +89,30 @@ async fn prepare_database(config: &Config) -> anyhow::Result<PgPool> {
     let options: PgConnectOptions = config.database_url.expose_secret().parse()?;
     // A pool would retry until its timeout and then report only the timeout.
     let mut connection = options.connect().await.map_err(|error| {
-        anyhow::anyhow!(
+        anyhow!(
             "cannot connect to DATABASE_URL; check that PostgreSQL is running and that the \
              database, user and password exist: {error}"
         )
     })?;
+    require_unicode_support(&mut connection).await?;
     sqlx::migrate!()
         .run(&mut connection)
         .await
-        .map_err(|error| anyhow::anyhow!("cannot migrate the database at DATABASE_URL: {error}"))?;
+        .map_err(|error| anyhow!("cannot migrate the database at DATABASE_URL: {error}"))?;
     connection.close().await?;
     Ok(PgPoolOptions::new()
         .max_connections(config.database_pool_size)
         .acquire_timeout(POOL_ACQUIRE_TIMEOUT)
         .connect_lazy_with(options))
+}
+
+/// In a narrower encoding, one note with an emoji would fail its batch on every retry.
+async fn require_unicode_support(connection: &mut PgConnection) -> anyhow::Result<()> {
+    let query = sqlx::query!("SELECT $1::text AS sample", "\u{1F512}");
+    query.fetch_one(connection).await.map_err(|error| {
+        anyhow!("create the database at DATABASE_URL with the UTF8 encoding: {error}")
+    })?;
+    Ok(())
 }
 
 async fn bind_listener(address: SocketAddr) -> anyhow::Result<TcpListener> {

@@ -3,7 +3,7 @@
 use anyhow::Context;
 use serde::Deserialize;
 
-use super::validation::require_unique;
+use super::validation::{normalize_whitespace, require_unique};
 use crate::models::{ChecklistItem, ChecklistTemplate};
 use crate::services::replay::validate_checklist;
 
@@ -35,12 +35,12 @@ pub fn resolve_checklists(tables: Vec<ChecklistTable>) -> anyhow::Result<Vec<Che
 fn resolve_checklist(table: ChecklistTable) -> anyhow::Result<ChecklistTemplate> {
     let items = table.items.into_iter().map(|item| ChecklistItem {
         id: item.id,
-        label: item.label.trim().into(),
+        label: normalize_whitespace(&item.label),
         required: item.required,
     });
     let template = ChecklistTemplate {
         id: table.id,
-        name: table.name.trim().into(),
+        name: normalize_whitespace(&table.name),
         items: items.collect(),
     };
     validate_checklist(&template.id, &template.name, &template.items)

@@ -9,7 +9,7 @@ use serde::Deserialize;
 use super::checklists::{ChecklistTable, resolve_checklists};
 use super::environment::read_named_secret;
 use super::fms_connections::{FmsConnection, FmsConnectionTable, resolve_connections};
-use super::validation::{require_id, require_secure_url, require_unique};
+use super::validation::{normalize_whitespace, require_id, require_secure_url, require_unique};
 use crate::models::ChecklistTemplate;
 use crate::services::text::validate_text;
 
@@ -105,7 +105,7 @@ fn resolve_organization(table: OrganizationTable) -> anyhow::Result<Organization
     }
     Ok(Organization {
         id: table.id,
-        name: table.name.trim().into(),
+        name: normalize_whitespace(&table.name),
         sso_enabled: table.sso_enabled,
         email_domains: table
             .email_domains

@@ -15,13 +15,17 @@ pub fn parse_setting<T: FromStr>(setting: &str, value: &str, example: &str) -> a
         .with_context(|| format!("{setting} is {value:?}; expected a value such as {example:?}"))
 }
 
-/// An id is stored in the database, so an invisible difference would start a separate record.
+/// Also replaces the no-break spaces of text that was copied from a web page.
+pub fn normalize_whitespace(text: &str) -> String {
+    text.split_whitespace().collect::<Vec<_>>().join(" ")
+}
+
+/// An id is stored in the database, so another spelling would start a separate record.
 pub fn require_id(id: &str) -> anyhow::Result<()> {
-    let is_allowed =
-        |character: char| character.is_ascii_alphanumeric() || "-_".contains(character);
+    let is_allowed = |character| matches!(character, 'a'..='z' | '0'..='9' | '-' | '_');
     ensure!(
         (1..=64).contains(&id.len()) && id.chars().all(is_allowed),
-        "id is {id:?}; expected 1 to 64 ASCII letters, digits, hyphens or underscores"
+        "id is {id:?}; expected 1 to 64 characters from a-z, 0-9, - and _"
     );
     Ok(())
 }

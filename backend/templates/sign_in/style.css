@@ -56,6 +56,25 @@ main {
   color: var(--shackle);
 }
 
+/* Keeps the form above the keyboard on a small phone. */
+@media (max-height: 700px) {
+  body {
+    padding-top: 16px;
+  }
+
+  .logo {
+    width: 56px;
+    height: 56px;
+    margin-bottom: 8px;
+    padding: 9px;
+  }
+}
+
+h1,
+h1 + p {
+  text-wrap: balance;
+}
+
 h1 {
   margin-bottom: 8px;
   font-size: 1.5rem;

@@ -5,7 +5,8 @@ use openidconnect::{OAuth2TokenResponse, RefreshToken};
 use uuid::Uuid;
 
 use super::encryption::{decrypt_token, encrypt_token};
-use super::provider::{Provider, ProviderError};
+use super::provider::Provider;
+use super::provider_types::ProviderError;
 use super::{sessions, users};
 use crate::config::Organization;
 use crate::error::ApiResult;

@@ -3,76 +3,25 @@
 use std::time::Duration;
 
 use anyhow::{Context, anyhow};
-use openidconnect::core::*;
+use openidconnect::core::{
+    CoreAuthPrompt, CoreAuthenticationFlow, CoreGenderClaim, CoreProviderMetadata,
+};
 use openidconnect::{
-    AdditionalClaims, AuthorizationCode, Client, ClientId, ClientSecret, CsrfToken,
-    EmptyExtraTokenFields, EndpointMaybeSet, EndpointNotSet, EndpointSet, HttpClientError,
-    IdTokenFields, LoginHint, Nonce, NonceVerifier, OAuth2TokenResponse, PkceCodeChallenge,
-    PkceCodeVerifier, RedirectUrl, RefreshToken, RequestTokenError, Scope, StandardErrorResponse,
-    StandardTokenResponse, SubjectIdentifier, TokenResponse, UserInfoClaims,
+    AuthorizationCode, ClientId, ClientSecret, CsrfToken, LoginHint, Nonce, NonceVerifier,
+    OAuth2TokenResponse, PkceCodeChallenge, PkceCodeVerifier, RedirectUrl, RefreshToken, Scope,
+    SubjectIdentifier, TokenResponse, UserInfoClaims,
 };
 use secrecy::ExposeSecret;
-use serde::{Deserialize, Serialize};
+use serde::Serialize;
 use url::Url;
 
 use super::claims::{Claims, Identity, parse_identity};
+use super::provider_types::{CustomClaims, DiscoveredClient, ProviderError, Tokens};
 use crate::config::Organization;
 use crate::state::AppState;
 
 const CALLBACK_PATH: &str = "/auth/sso/callback";
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(10);
-
-#[derive(Clone, Debug, Serialize, Deserialize)]
-pub struct CustomClaims {
-    #[serde(flatten)]
-    values: Claims,
-}
-
-impl AdditionalClaims for CustomClaims {}
-
-pub type Tokens = StandardTokenResponse<
-    IdTokenFields<
-        CustomClaims,
-        EmptyExtraTokenFields,
-        CoreGenderClaim,
-        CoreJweContentEncryptionAlgorithm,
-        CoreJwsSigningAlgorithm,
-    >,
-    CoreTokenType,
->;
-
-type TokenErrorResponse = StandardErrorResponse<CoreErrorResponseType>;
-
-/// `CoreClient` after discovery, except that it keeps custom claims.
-type DiscoveredClient = Client<
-    CustomClaims,
-    CoreAuthDisplay,
-    CoreGenderClaim,
-    CoreJweContentEncryptionAlgorithm,
-    CoreJsonWebKey,
-    CoreAuthPrompt,
-    TokenErrorResponse,
-    Tokens,
-    CoreTokenIntrospectionResponse,
-    CoreRevocableToken,
-    CoreRevocationErrorResponse,
-    EndpointSet,
-    EndpointNotSet,
-    EndpointNotSet,
-    EndpointNotSet,
-    EndpointMaybeSet,
-    EndpointMaybeSet,
->;
-
-#[derive(Debug, thiserror::Error)]
-pub enum ProviderError {
-    /// The provider answered, and did not vouch for the user.
-    #[error("{0:#}")]
-    Refused(anyhow::Error),
-    /// An outage or a wrong client setting, which says nothing about the user.
-    #[error("{0:#}")]
-    Unavailable(#[from] anyhow::Error),
-}
 
 /// The values that tie a callback to its authorization request.
 pub struct RequestSecrets {
@@ -228,23 +177,6 @@ impl<'a> Provider<'a> {
             claims.extend(convert_claims(&user_info)?);
         }
         parse_identity(&claims, &self.organization.claims).map_err(ProviderError::Refused)
-    }
-}
-
-impl From<RequestTokenError<HttpClientError<reqwest::Error>, TokenErrorResponse>>
-    for ProviderError
-{
-    fn from(error: RequestTokenError<HttpClientError<reqwest::Error>, TokenErrorResponse>) -> Self {
-        let RequestTokenError::ServerResponse(response) = error else {
-            return Self::Unavailable(anyhow!(error).context("requesting tokens"));
-        };
-        // `error_description` is left out of the log, because providers quote the token in it.
-        let code = response.error().as_ref();
-        let cause = anyhow!("the token endpoint answered {code:?}");
-        match code {
-            "invalid_grant" | "access_denied" => Self::Refused(cause),
-            _ => Self::Unavailable(cause),
-        }
     }
 }
 

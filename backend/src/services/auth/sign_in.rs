@@ -5,7 +5,8 @@ use url::Url;
 use uuid::Uuid;
 
 use super::attempts::{self, SignInFailure, SignInOutcome};
-use super::provider::{Provider, ProviderError, RequestSecrets};
+use super::provider::{Provider, RequestSecrets};
+use super::provider_types::ProviderError;
 use super::{sessions, tokens, users};
 use crate::config::Organization;
 use crate::error::{ApiError, ApiResult};

@@ -52,6 +52,20 @@ fn example_file_is_valid() {
     assert!(output.status.success(), "{output:?}");
 }
 
+#[rstest]
+#[case::windows_line_ends("\n", "\r\n")]
+#[case::byte_order_mark("# Latchwalk server", "\u{feff}#")]
+#[case::no_break_space("Summit Storage", "Summit\u{a0}Storage ")]
+#[case::typed_domain(r#"["example.com"]"#, r#"[" @Example.com"]"#)]
+#[case::explicit_openid_scope(r#""email","#, r#""openid", "email","#)]
+fn equivalent_file_gives_the_same_settings(#[case] original: &str, #[case] replacement: &str) {
+    let file_text = EXAMPLE_FILE.replace(original, replacement);
+
+    let output = run_command("check-config", &file_text, &[]);
+
+    assert_eq!(output, run_command("check-config", EXAMPLE_FILE, &[]));
+}
+
 #[test]
 fn summary_has_no_secret() {
     let output = run_command("check-config", EXAMPLE_FILE, &[]);
@@ -137,6 +151,7 @@ fn smtp_url_is_accepted(#[case] url: &str) {
 #[case::secret_in_the_file("SUMMIT_OIDC_SECRET", SECRET, "not the secret itself")]
 #[case::two_domains_in_one_entry(r#"["example.com"]"#, r#"["a.com, b.com"]"#, "email_domains has")]
 #[case::id_with_a_space(r#""summit""#, r#""summit ""#, r#"id is "summit ""#)]
+#[case::capitalized_id(r#""summit""#, r#""Summit""#, r#"id is "Summit""#)]
 #[case::duplicate_connection("acquired-sites", "main", r#"id "main" occurs twice"#)]
 #[case::duplicate_template("move-out", "lock-check", r#"id "lock-check" occurs twice"#)]
 #[case::duplicate_item(r#""latch""#, r#""lock""#, r#"checklist template "lock-check""#)]
