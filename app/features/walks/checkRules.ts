@@ -7,6 +7,14 @@ type ChecklistItems = readonly Schemas['ChecklistItem'][];
 
 export const EMPTY_CHECK: CheckValues = { result: 'unchecked', issueReasons: [], itemResults: {} };
 
+function listValues({ result, issueReasons, itemResults }: CheckValues): string[] {
+  return [result, ...issueReasons, ...Object.entries(itemResults).map(String)].sort();
+}
+
+export function areChecksEqual(left: CheckValues, right: CheckValues): boolean {
+  return listValues(left).join('\n') === listValues(right).join('\n');
+}
+
 export function hasFailedItem(itemResults: CheckValues['itemResults']): boolean {
   return Object.values(itemResults).includes('fail');
 }

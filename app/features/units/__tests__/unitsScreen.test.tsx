@@ -63,10 +63,11 @@ describe('the Units tab', () => {
   });
 
   it('explains an offline start with nothing cached', async () => {
-    await openUnitsTab({
+    const app = await openUnitsTab({
       waitsForDownload: false,
       prepareApi: (api) => api.holdRequests(/groups|changes/),
-    }).then((app) => app.setOffline(true));
+    });
+    app.setOffline(true);
     expect(await screen.findByText(/^Connect once to download Cedar Park/)).toBeOnTheScreen();
   });
 

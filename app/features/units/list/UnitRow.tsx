@@ -65,7 +65,7 @@ function UnitFacts({ unit, details, isStacked }: UnitFactsProps): ReactElement {
   const hasOneBadgeLine = isLongNumber && !isStacked;
   return (
     <View className={clsx('flex-1', hasNumberLine ? 'gap-0.5' : 'flex-row items-center gap-2')}>
-      <View className={hasNumberLine ? 'flex-row items-baseline gap-2' : 'min-w-[66px] max-w-28'}>
+      <View className={hasNumberLine ? 'flex-row items-baseline gap-2' : 'min-w-14 max-w-28'}>
         <Text
           variant={isLongNumber ? 'heading' : 'number'}
           weight="bold"

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { findCurrentUnit, findUnitRow, pressControl } from '@tests/support/walkSteps';
+import { findCurrentUnit, findUnitRow, openUnit, pressControl } from '@tests/support/walkSteps';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildOkChecks, renderRunner } from './walkFixture';
@@ -111,6 +111,19 @@ describe('Undo', () => {
     await pressControl('No issue, mark OK');
     await pressControl('Undo 102');
     expect(await findUnitRow('102')).toHaveAccessibleName(/Issue, .*Leak$/);
+  });
+
+  it.each([
+    ['remains after the unit is viewed in Unit detail', [], 'Undo 101'],
+    ['is withdrawn after the unit is changed in Unit detail', ['Issue', 'Close'], 'Undo'],
+  ])('%s', async (_description, labels, expected) => {
+    const app = await renderRunner();
+    await pressControl('OK');
+    await openUnit('101');
+    for (const label of labels) await pressControl(label);
+    await app.getSentChecks();
+    await pressControl('Back');
+    expect(await screen.findByLabelText(/^Undo/)).toHaveAccessibleName(expected);
   });
 
   it('lets OK in the same tick check the unit again', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildGroupsWithUnits } from '@tests/support/builders';
 import {
   findCurrentUnit,
@@ -10,6 +10,7 @@ import {
   searchUnits,
 } from '@tests/support/walkSteps';
 import { phoneWindow, setWindow, tabletWindow } from '@tests/support/window';
+import { DeviceEventEmitter } from 'react-native';
 
 import { buildOkChecks, getUnit, groupB, renderRunner } from './walkFixture';
 
@@ -39,6 +40,14 @@ describe('filters', () => {
     await pressControl('Search');
     await searchUnits('b 2');
     expect(getListedUnitNumbers()).toEqual(['B-2']);
+  });
+
+  it('hide the action bar while a search is typed', async () => {
+    await renderRunner();
+    await pressControl('Search');
+    await searchUnits('10');
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+    expect(screen.queryByLabelText('OK')).toBeNull();
   });
 
   it('leave the right badges after 600 rows become none and return', async () => {

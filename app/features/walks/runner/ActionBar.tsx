@@ -9,14 +9,16 @@ import { useCurrentCheck } from '../check/useCheckEditor';
 import { OK_BUTTON_LABELS } from '../walkLabels';
 import { CurrentUnitSummary } from './CurrentUnitSummary';
 import { EndOfListActions } from './EndOfListActions';
-import { useCurrentUnit, useRunner } from './RunnerContext';
+import { useCurrentUnit, useRunner, useRunnerState } from './RunnerContext';
 import { UndoButton } from './UndoButton';
 import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 export function ActionBar(): ReactElement | null {
   const unit = useCurrentUnit();
+  const isSearching = useRunnerState((state) => state.cursor.filters.query !== '');
+  const isKeyboardOpen = useIsKeyboardOpen();
   // Above the keyboard, the bar would leave a small phone no room for search results.
-  if (useIsKeyboardOpen()) return null;
+  if (isSearching && isKeyboardOpen) return null;
   return (
     <FooterBar isRaised>{unit ? <UnitActions unit={unit} /> : <EndOfListActions />}</FooterBar>
   );

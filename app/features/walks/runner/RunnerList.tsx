@@ -48,10 +48,8 @@ export function RunnerList({ groups, savedAnchor }: RunnerListProps): ReactEleme
 
   const openUnit = useCallback(
     (unitId: string) => {
-      if (isTwoPane) return runner.moveToUnit(unitId);
-      // Unit detail saves checks by itself, and an older undo entry would overwrite them.
-      runner.store.setState({ undoEntries: [], editedUnitId: null });
-      navigation.navigate('UnitDetail', { unitId, sequence: runner.getSequence() });
+      if (isTwoPane) runner.moveToUnit(unitId);
+      else navigation.navigate('UnitDetail', { unitId, sequence: runner.getSequence() });
     },
     [isTwoPane, navigation, runner],
   );

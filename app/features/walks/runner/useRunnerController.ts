@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { useServices } from '@/context/ServicesContext';
@@ -10,14 +9,9 @@ import type { RootStackParams } from '@/navigation/routes';
 import { useCheckEditor } from '../check/useCheckEditor';
 import { getUnitsInScope } from '../walkScope';
 import { RunnerController } from './RunnerController';
-import {
-  applyFilters,
-  createCursor,
-  getCurrentUnit,
-  moveToUnit,
-  type RunnerCursor,
-} from './runnerCursor';
+import { applyFilters, createCursor, moveToUnit, type RunnerCursor } from './runnerCursor';
 import { createRunnerStore } from './runnerStore';
+import { useExternalEdits } from './useExternalEdits';
 
 export interface RunnerOptions {
   walk: Schemas['Walk'];
@@ -36,24 +30,6 @@ function applyRouteParams(
   if (!filter) return cursor;
   const flags = { hasIssue: filter === 'hasIssue', isUnchecked: filter === 'unchecked' };
   return applyFilters(cursor, { ...NO_FILTERS, ...flags }, getResult);
-}
-
-/** Moves on if the current unit was checked while another screen covered the runner. */
-function useAdvanceOnReturn(runner: RunnerController): void {
-  const uncheckedUnitId = useRef<string>(undefined);
-  useFocusEffect(
-    useCallback(() => {
-      const unit = getCurrentUnit(runner.cursor);
-      if (unit && unit.id === uncheckedUnitId.current && runner.getResult(unit) !== 'unchecked') {
-        runner.moveToNextUnit();
-      }
-      return () => {
-        const lastUnit = getCurrentUnit(runner.cursor);
-        const isUnchecked = lastUnit && runner.getResult(lastUnit) === 'unchecked';
-        uncheckedUnitId.current = isUnchecked ? lastUnit.id : undefined;
-      };
-    }, [runner]),
-  );
 }
 
 /** Creates the runner's state and keeps it in step with `units` and `routeParams`. */
@@ -82,6 +58,6 @@ export function useRunnerController(options: RunnerOptions): RunnerController {
     applied.current = { walkUnits, routeParams };
   }, [runner, walkUnits, routeParams]);
 
-  useAdvanceOnReturn(runner);
+  useExternalEdits(runner);
   return runner;
 }
