@@ -19,7 +19,9 @@ export function startSmallStack(options: StackOptions = {}) {
   const facilities = sampleFacilities
     .filter(({ code }) => ['cedar-park', 'harbor-road'].includes(code))
     .map((facility) => ({ ...facility, units: facility.units.slice(0, 12), tasks: [] }));
-  return startStack({ facilities, ...options });
+  // With the smallest pool, a handler that holds two connections at once fails its test.
+  const environment = { LATCHWALK_DATABASE_POOL_SIZE: '2', ...options.environment };
+  return startStack({ facilities, ...options, environment });
 }
 
 export function buildReplayInput(facilityId: string, operations: Schemas['OutboxOperation'][]) {
