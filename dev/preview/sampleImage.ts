@@ -2,7 +2,7 @@ const WIDTH = 900;
 const HEIGHT = 1200;
 const DOOR = { left: 120, top: 230, width: 660, height: 800 };
 const SLAT_HEIGHT = 50;
-const DOOR_HUES = [24, 212, 150, 4];
+const DOOR_HUES = [24, 212, 12, 200];
 
 type Context = CanvasRenderingContext2D;
 

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { Header, Screen } from '@/components';
-import { useDraft } from '@/data';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { NoteForm } from './components/NoteForm';
-import { getNoteDraftKey, type NoteDraft } from './noteRules';
+import { useNoteDraft } from './useNoteForm';
 
 export function NoteEditorScreen({
   route,
   navigation,
 }: RootScreenProps<'NoteEditor'>): ReactElement {
   const { owner, ownerLabel } = route.params;
-  const { draft } = useDraft<NoteDraft>(getNoteDraftKey(owner));
+  const draft = useNoteDraft(owner);
 
   return (
     <Screen>

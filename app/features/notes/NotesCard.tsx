@@ -3,11 +3,11 @@ import { Fragment, type ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { Card, Divider, Icon, LinkButton, Text, Touchable } from '@/components';
-import { useDraft, useNotes } from '@/data';
+import { useNotes } from '@/data';
 import { cleanText } from '@/utils/text';
 
 import { NoteItem } from './components/NoteItem';
-import { getNoteDraftKey, type NoteDraft } from './noteRules';
+import { useNoteDraft } from './useNoteForm';
 
 interface NotesCardProps {
   owner: Schemas['Owner'];
@@ -18,7 +18,7 @@ interface NotesCardProps {
 export function NotesCard({ owner, ownerLabel, isEditable }: NotesCardProps): ReactElement {
   const navigation = useNavigation();
   const notes = useNotes(owner).data;
-  const { draft } = useDraft<NoteDraft>(getNoteDraftKey(owner));
+  const draft = useNoteDraft(owner);
   const draftText = isEditable ? cleanText(draft?.text ?? '') : '';
   const openEditor = (): void => navigation.navigate('NoteEditor', { owner, ownerLabel });
 

@@ -27,6 +27,7 @@ export function usePhotoList({ owner, draftKey }: PhotoTarget): PhotoList {
   const facility = useFacility();
   const enqueue = useEnqueue();
   const ownerPhotos = usePhotos(draftKey ? undefined : owner).data;
+  // Hooks cannot be conditional, and nothing is ever stored under the empty key.
   const { draft, saveDraft } = useDraft<Schemas['Photo'][]>(draftKey ?? '');
 
   if (draftKey === undefined) {

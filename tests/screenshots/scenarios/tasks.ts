@@ -117,6 +117,7 @@ export const scenario: Scenario = {
     await app.fillField('Note (optional)', 'New latch fitted and tested.');
     await app.captureScreen('tasks-mark-complete');
     await app.pressControl('Complete task');
+    await app.waitForText('Task completed');
     await app.page.getByText('Task completed').waitFor({ state: 'hidden' });
     await app.captureScreen('tasks-detail-complete');
     if (!app.isTablet) await app.pressControl('Back');

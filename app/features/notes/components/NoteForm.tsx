@@ -10,14 +10,10 @@ import {
   ScreenScroll,
   Text,
 } from '@/components';
-import { useFacility } from '@/context/FacilityContext';
-import { useServices } from '@/context/ServicesContext';
-import { useEnqueue } from '@/data';
-import { useDraftForm } from '@/hooks/useDraftForm';
 import { cleanText } from '@/utils/text';
 
 import { NoteField } from '../NoteField';
-import { getNoteDraftKey, getNoteLengthError, type NoteDraft } from '../noteRules';
+import { type NoteDraft, useNoteForm } from '../useNoteForm';
 
 interface NoteFormProps {
   owner: Schemas['Owner'];
@@ -26,20 +22,14 @@ interface NoteFormProps {
 }
 
 export function NoteForm({ owner, draft, onSaved }: NoteFormProps): ReactElement {
-  const { crypto } = useServices();
-  const facility = useFacility();
-  const enqueue = useEnqueue();
-  const draftKey = getNoteDraftKey(owner);
-  const form = useDraftForm(draftKey, () => draft ?? { noteId: crypto.createUuid(), text: '' });
+  const form = useNoteForm(owner, draft);
   const [hasPressedSave, setHasPressedSave] = useState(false);
-  const text = cleanText(form.values.text);
+  const isBlank = cleanText(form.text) === '';
 
   function saveNote(): void {
     setHasPressedSave(true);
-    if (text === '' || getNoteLengthError(text)) return;
-    form.submitForm(async () => {
-      const payload = { noteId: form.values.noteId, owner, text };
-      await enqueue(facility.id, [{ kind: 'note.add', payload }], { deleteDraftKeys: [draftKey] });
+    if (isBlank) return;
+    form.submitNote([], () => {
       announceMessage('Note saved');
       onSaved();
     });
@@ -52,13 +42,11 @@ export function NoteForm({ owner, draft, onSaved }: NoteFormProps): ReactElement
           <NoteField
             autoFocus
             label="Note"
-            text={form.values.text}
-            error={hasPressedSave && text === '' ? 'Enter a note.' : undefined}
-            onChangeText={(newText) => form.updateValues({ text: newText })}
+            text={form.text}
+            error={hasPressedSave && isBlank ? 'Enter a note.' : undefined}
+            onChangeText={form.setText}
           />
-          <Text variant="caption">
-            Kept as a draft until you save it. A saved note can&apos;t be changed.
-          </Text>
+          <Text variant="caption">You can&apos;t change a note after saving it.</Text>
         </Card>
       </ScreenScroll>
       <FooterBar>

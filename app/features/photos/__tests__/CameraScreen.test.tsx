@@ -26,7 +26,9 @@ it('disables the shutter at the tenth photo', async () => {
 
 it('disables the shutter until the camera is ready', async () => {
   const app = await renderTaskDetail();
-  app.services.camera.Preview = () => null;
+  app.services.camera.Preview = function StartingPreview() {
+    return null;
+  };
   await pressControl('Open camera');
   expect(await screen.findByLabelText('Take photo')).toBeDisabled();
 });

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { RenderedApp } from '@tests/support/renderApp';
 import { openTask, renderTaskDetail } from '@tests/support/taskSteps';
 import { pressControl } from '@tests/support/walkSteps';

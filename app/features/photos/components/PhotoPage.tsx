@@ -60,7 +60,7 @@ function UnavailableBanner({ photo }: { photo: DisplayPhoto }): ReactElement {
       : "This photo didn't load. Open it again.";
   });
   return (
-    <View className="w-72">
+    <View className="absolute bottom-4 w-72">
       <Banner tone="gray" icon="cloud-offline-outline" message={message} />
     </View>
   );

@@ -78,6 +78,7 @@ export function PhotoViewer({
             initialIndex={index}
             windowSize={3}
             gap={16}
+            maxScale={4}
             tapOnEdgeToItem={false}
             keyExtractor={({ id }) => id}
             renderItem={(item) => <PhotoPage photo={item} bounds={bounds} />}

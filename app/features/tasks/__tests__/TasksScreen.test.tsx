@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildTask, buildUnit } from '@tests/support/builders';
 import { renderApp } from '@tests/support/renderApp';
-import { getAppliedOperations } from '@tests/support/taskSteps';
+import { enterText, getAppliedOperations, openTask } from '@tests/support/taskSteps';
 import { pressControl } from '@tests/support/walkSteps';
 import { phoneWindow, setWindow, tabletWindow } from '@tests/support/window';
 
@@ -81,6 +81,17 @@ it('completes a task from its checkbox without a note', async () => {
   await pressControl('Complete task');
   await screen.findByText('Task completed');
   expect(await getAppliedOperations(app)).toEqual([{ kind: 'task.complete', taskId: tasks[0].id }]);
+});
+
+it('keeps a typed completion note when a colleague completes the task first', async () => {
+  const app = await renderList();
+  await pressControl('Mark complete: Sweep');
+  await enterText('Note (optional)', 'Swept twice');
+  app.api.database.putRecords({ tasks: [{ ...tasks[0], state: 'complete' }] });
+  await screen.findByText('1 open at Cedar Park');
+  await pressControl('Complete');
+  await openTask('Sweep');
+  expect(await screen.findByLabelText('Draft: Swept twice')).toBeOnTheScreen();
 });
 
 it('offers to create the first task', async () => {

@@ -2,48 +2,31 @@ import type { ReactElement } from 'react';
 
 import { Button, FieldError, Sheet, showToast } from '@/components';
 import { useServices } from '@/context/ServicesContext';
-import { type LocalTask, type OutboxOperation, useDraft, useEnqueue } from '@/data';
+import type { LocalTask } from '@/data';
 import { NoteField } from '@/features/notes/NoteField';
-import { getNoteLengthError, type NoteDraft } from '@/features/notes/noteRules';
-import { useDraftForm } from '@/hooks/useDraftForm';
-import { cleanText } from '@/utils/text';
+import { type NoteDraft, useNoteDraft, useNoteForm } from '@/features/notes/useNoteForm';
 
 interface CompleteTaskSheetProps {
   task: LocalTask;
   onClose: () => void;
 }
 
-interface CompletionFormProps extends CompleteTaskSheetProps {
-  draftKey: string;
-  draft: NoteDraft | null;
-}
-
-function buildCompletion(taskId: string, note: NoteDraft): OutboxOperation[] {
-  const completion: OutboxOperation = { kind: 'task.complete', payload: { taskId } };
-  if (note.text === '') return [completion];
-  return [{ kind: 'note.add', payload: { ...note, owner: { type: 'task', taskId } } }, completion];
-}
-
+/** Edits the task's note draft, so the text stays reachable if a colleague completes it first. */
 export function CompleteTaskSheet(props: CompleteTaskSheetProps): ReactElement | null {
-  const draftKey = `completionNote:${props.task.id}`;
-  const { draft } = useDraft<NoteDraft>(draftKey);
-  return draft === undefined ? null : (
-    <CompletionForm {...props} draftKey={draftKey} draft={draft} />
-  );
+  const draft = useNoteDraft({ type: 'task', taskId: props.task.id });
+  return draft === undefined ? null : <CompletionForm {...props} draft={draft} />;
 }
 
-function CompletionForm({ task, onClose, draftKey, draft }: CompletionFormProps): ReactElement {
-  const { crypto, haptics } = useServices();
-  const enqueue = useEnqueue();
-  const form = useDraftForm(draftKey, () => draft ?? { noteId: crypto.createUuid(), text: '' });
+function CompletionForm({
+  task,
+  onClose,
+  draft,
+}: CompleteTaskSheetProps & { draft: NoteDraft | null }): ReactElement {
+  const { haptics } = useServices();
+  const form = useNoteForm({ type: 'task', taskId: task.id }, draft);
 
   function completeTask(): void {
-    const note = { ...form.values, text: cleanText(form.values.text) };
-    if (getNoteLengthError(note.text)) return;
-    form.submitForm(async () => {
-      await enqueue(task.facilityId, buildCompletion(task.id, note), {
-        deleteDraftKeys: [draftKey],
-      });
+    form.submitNote([{ kind: 'task.complete', payload: { taskId: task.id } }], () => {
       haptics.play('success');
       showToast('Task completed');
       onClose();
@@ -65,11 +48,7 @@ function CompletionForm({ task, onClose, draftKey, draft }: CompletionFormProps)
 
   return (
     <Sheet isOpen title="Mark complete" subtitle={task.title} footer={footer} onClose={onClose}>
-      <NoteField
-        label="Note (optional)"
-        text={form.values.text}
-        onChangeText={(text) => form.updateValues({ text })}
-      />
+      <NoteField label="Note (optional)" text={form.text} onChangeText={form.setText} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { SelectField } from '@/components';
 
 import { useUnitLookup } from '../taskHooks';
+import { formatTaskUnit } from '../taskLabels';
 import { UnitPickerSheet } from './UnitPickerSheet';
 
 interface UnitFieldProps {
@@ -12,7 +13,7 @@ interface UnitFieldProps {
 }
 
 export function UnitField({ unitId, onChange }: UnitFieldProps): ReactElement {
-  const { findUnit, formatLocation } = useUnitLookup();
+  const { isLoading, findUnit, formatLocation } = useUnitLookup();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const unit = findUnit(unitId);
 
@@ -26,7 +27,7 @@ export function UnitField({ unitId, onChange }: UnitFieldProps): ReactElement {
       <SelectField
         label="Unit"
         icon="search-outline"
-        placeholder="No unit"
+        placeholder={isLoading ? '' : formatTaskUnit(unitId, unit)}
         value={unit && `${unit.number} · ${formatLocation(unit)}`}
         onPress={openPicker}
       />
