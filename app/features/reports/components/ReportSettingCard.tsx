@@ -65,7 +65,9 @@ export function ReportSettingCard({
         />
         {recipients.map((address) => (
           <View key={address} className="flex-row items-center pl-4 pr-1.5">
-            <Text className="flex-1 py-2">{address}</Text>
+            <View className="flex-1 py-2">
+              <Text>{address}</Text>
+            </View>
             <IconButton
               icon="close-circle"
               label={`Remove ${address}`}
