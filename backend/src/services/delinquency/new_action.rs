@@ -4,10 +4,9 @@ use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
 use crate::models::{DelinquencyActionType, FollowUpRequest, FollowUpType, OverlockRequest};
-use crate::services::text::validate_text;
+use crate::services::text::{MAX_NOTE_LENGTH, validate_text};
 
 const MAX_OUTCOME_LENGTH: usize = 200;
-const MAX_NOTE_LENGTH: usize = 2000;
 
 pub struct NewAction {
     pub id: Uuid,

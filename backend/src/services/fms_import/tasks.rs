@@ -5,10 +5,8 @@ use uuid::Uuid;
 
 use crate::fms::{FmsTask, sanitize_text};
 use crate::services::facility_transaction::FacilityTransaction;
+use crate::services::text::{MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH};
 use crate::services::unnest::collect_column;
-
-const MAX_TITLE_LENGTH: usize = 120;
-const MAX_DESCRIPTION_LENGTH: usize = 2000;
 
 pub async fn import_tasks(pool: &PgPool, facility_id: Uuid, tasks: &[FmsTask]) -> sqlx::Result<()> {
     let mut transaction = FacilityTransaction::begin(pool, facility_id).await?;
