@@ -73,7 +73,7 @@ export function Button({
       onPress={() => onPress()}
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded-button py-2',
-        isSingleLine ? 'px-2' : 'px-3.5',
+        isSingleLine || isInButtonRow ? 'px-2' : 'px-3.5',
         isInButtonRow && 'grow',
         variants[variant].className,
         sizes[size].className,

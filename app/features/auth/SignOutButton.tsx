@@ -12,7 +12,7 @@ import { revokeToken } from './signInFlow';
 
 function formatWarning(unsentCount: number): string {
   if (unsentCount === 0)
-    return "Everything has been sent. You'll need a connection to sign in again.";
+    return 'Everything you saved has been sent. Signing out removes drafts and offline data from this phone.';
   const changes = formatCount(unsentCount, "change hasn't", "changes haven't");
   return `${changes} been sent. Signing out deletes ${selectPlural(unsentCount, 'it', 'them')}.`;
 }

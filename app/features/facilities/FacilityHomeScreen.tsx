@@ -24,7 +24,9 @@ export function FacilityHomeScreen(): ReactElement {
   const units = useUnits(facility.id).data;
   const download = useFacilityDownload(facility.id).data;
   const pulledAt = download?.pulledAt ?? null;
-  const isDownloading = useSyncStatus((status) => pulledAt === null && status.isPulling);
+  const isDownloading = useSyncStatus(
+    (status) => pulledAt === null && status.isPulling && !status.isOffline,
+  );
   const staleWarning = formatStaleFmsWarning(facility, now);
 
   function formatDownloadState(): string {

@@ -23,7 +23,10 @@ export const scenario: Scenario = {
     await app.captureScreen('settings');
     await app.pressControl(/^Appearance/);
     await app.captureScreen('settings-appearance');
-    await app.pressControl('Close');
+    await app.pressControl('Dark');
+    await app.captureScreen('settings-always-dark');
+    await app.pressControl(/^Appearance/);
+    await app.pressControl('System');
 
     await app.pressControl('Sign out');
     await app.captureScreen('settings-sign-out');

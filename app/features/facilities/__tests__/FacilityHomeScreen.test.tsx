@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFacility, buildUnit, FACILITY_ID, NO_PERMISSIONS } from '@tests/support/builders';
+import { buildErrorResponse } from '@tests/support/fakeApi';
 import { renderApp, type RenderedApp } from '@tests/support/renderApp';
 
 const units = [
@@ -118,4 +119,16 @@ it('returns to the picker with the reason when the open facility is unassigned',
   resumeApp(app);
 
   expect(await screen.findByText('You no longer have access to Cedar Park')).toBeVisible();
+});
+
+it('offers sign-in when the session expires before the first download', async () => {
+  await renderApp({
+    waitsForDownload: false,
+    prepareApi: (api) =>
+      api.interceptRequests(/^\/facilities\/./, () => buildErrorResponse(401, 'unauthenticated')),
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Keep working offline' }));
+
+  expect(await screen.findByText('Sign in again to download Cedar Park.')).toBeVisible();
 });

@@ -1,8 +1,9 @@
+import { clsx } from 'clsx';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { Badge, Card, ProgressBar, Text } from '@/components';
+import { Badge, Card, ProgressBar, Text, useIsLargeText } from '@/components';
 import { UNIT_STATUS_LABELS, UNIT_STATUSES } from '@/features/units/unitLabels';
 import { statusTones, useColors } from '@/theme';
 import { formatCount, formatNumber } from '@/utils/plural';
@@ -14,6 +15,7 @@ interface OccupancyCardProps {
 
 export function OccupancyCard({ units, canDelinquency }: OccupancyCardProps): ReactElement {
   const colors = useColors();
+  const hasTwoColumns = useIsLargeText();
   const delinquentCount = useMemo(() => units.filter((unit) => unit.delinquent).length, [units]);
   const segments = useMemo(
     () =>
@@ -42,7 +44,12 @@ export function OccupancyCard({ units, canDelinquency }: OccupancyCardProps): Re
       </View>
       <View className="flex-row flex-wrap justify-between gap-2">
         {segments.map(({ label, value, color }) => (
-          <View key={label} accessible aria-label={`${label}: ${value}`}>
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}: ${value}`}
+            className={clsx(hasTwoColumns && 'grow basis-2/5')}
+          >
             <Text variant="number">{formatNumber(value)}</Text>
             <View className="flex-row items-center gap-1">
               <View className="size-1.5 rounded-full" style={{ backgroundColor: colors[color] }} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card, RowContent, Text } from '@/components';
+import { Card, RowContent, Text, useIsLargeText } from '@/components';
 import { useUserData } from '@/context/UserDataContext';
 
 function getInitials(name: string): string {
@@ -12,23 +12,25 @@ function getInitials(name: string): string {
     .toUpperCase();
 }
 
+function Avatar({ name }: { name: string }): ReactElement {
+  return (
+    <View aria-hidden className="size-11 items-center justify-center rounded-full bg-blue-tint">
+      <Text variant="strong" color="blue-text" allowFontScaling={false}>
+        {getInitials(name)}
+      </Text>
+    </View>
+  );
+}
+
 export function AccountCard(): ReactElement {
   const { user } = useUserData();
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <RowContent
         title={user.name}
         subtitle={user.email ?? user.orgName}
-        leading={
-          <View
-            aria-hidden
-            className="size-11 items-center justify-center rounded-full bg-blue-tint"
-          >
-            <Text variant="strong" color="blue-text" allowFontScaling={false}>
-              {getInitials(user.name)}
-            </Text>
-          </View>
-        }
+        leading={!isLargeText && <Avatar name={user.name} />}
       />
     </Card>
   );
