@@ -11,7 +11,6 @@ use secrecy::ExposeSecret;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 use sqlx::{ConnectOptions, Connection, PgConnection, PgPool};
 use tokio::net::TcpListener;
-use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
 
 use crate::clock::SystemClock;
@@ -31,18 +30,13 @@ pub async fn run_server(config: Config) -> anyhow::Result<()> {
     let listener = bind_listener(config.listen_address).await?;
     let state = AppState::new(pool, config, Arc::new(SystemClock))?;
 
-    let mut interrupt = signal(SignalKind::interrupt())?;
-    let mut terminate = signal(SignalKind::terminate())?;
     let shutdown = CancellationToken::new();
     jobs::spawn_jobs(&state, &shutdown)?;
     tracing::info!("listening on http://{}", listener.local_addr()?);
     let tasks = state.task_tracker.clone();
     tasks.spawn(serve_requests(listener, state, shutdown.clone()));
 
-    tokio::select! {
-        _ = interrupt.recv() => {}
-        _ = terminate.recv() => {}
-    }
+    wait_for_stop_signal().await?;
     tracing::info!("shutting down");
     shutdown.cancel();
     tasks.close();
@@ -71,6 +65,21 @@ pub async fn serve_requests(
     axum::serve(listener, service)
         .with_graceful_shutdown(shutdown.cancelled_owned())
         .await
+}
+
+#[cfg(unix)]
+async fn wait_for_stop_signal() -> std::io::Result<()> {
+    use tokio::signal::unix::{SignalKind, signal};
+    let mut terminate = signal(SignalKind::terminate())?;
+    tokio::select! {
+        result = tokio::signal::ctrl_c() => result,
+        _ = terminate.recv() => Ok(()),
+    }
+}
+
+#[cfg(not(unix))]
+async fn wait_for_stop_signal() -> std::io::Result<()> {
+    tokio::signal::ctrl_c().await
 }
 
 fn prepare_media_directory(directory: &Path) -> anyhow::Result<()> {

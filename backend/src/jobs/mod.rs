@@ -26,7 +26,7 @@ pub enum StepOutcome {
 
 /// Starts every job on `state.task_tracker`; they stop when `shutdown` is canceled.
 pub fn spawn_jobs(state: &AppState, shutdown: &CancellationToken) -> anyhow::Result<()> {
-    spawn_loop("claims_refresh", state, shutdown, claims_refresh::run_step);
+    claims_refresh::spawn_jobs(state, shutdown);
     spawn_loop_with_delay(
         "cleanup",
         CLEANUP_INTERVAL,

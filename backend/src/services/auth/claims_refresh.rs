@@ -24,8 +24,8 @@ pub struct DueSession {
     encrypted_refresh_token: Vec<u8>,
 }
 
-/// Leases the session whose claims have been due the longest.
-pub async fn lease_due_session(state: &AppState) -> sqlx::Result<Option<DueSession>> {
+/// Leases the organization's session whose claims have been due the longest.
+pub async fn lease_due_session(state: &AppState, org_id: &str) -> sqlx::Result<Option<DueSession>> {
     let now = state.clock.now();
     sqlx::query_as!(
         DueSession,
@@ -33,16 +33,18 @@ pub async fn lease_due_session(state: &AppState) -> sqlx::Result<Option<DueSessi
            SET claims_due_at = $2
            FROM users u
            WHERE u.id = s.user_id
-             AND s.id = (SELECT id
+             AND s.id = (SELECT sessions.id
                          FROM sessions
-                         WHERE claims_due_at <= $1 AND expires_at > $1
+                         JOIN users ON users.id = sessions.user_id
+                         WHERE org_id = $3 AND claims_due_at <= $1 AND expires_at > $1
                          ORDER BY claims_due_at
                          LIMIT 1
-                         FOR UPDATE SKIP LOCKED)
+                         FOR UPDATE OF sessions SKIP LOCKED)
            RETURNING s.id, u.org_id, u.issuer, u.subject,
                      s.encrypted_refresh_token AS "encrypted_refresh_token!""#,
         now,
         now + LEASE_DURATION,
+        org_id,
     )
     .fetch_optional(&state.pool)
     .await

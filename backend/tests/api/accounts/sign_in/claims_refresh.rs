@@ -6,10 +6,11 @@ use sqlx::PgPool;
 
 use super::fake_provider::{DISCOVERY_PATH, ProviderState};
 use super::fixture::*;
+use crate::support::ORG_ID;
 
 async fn run_job_after(fixture: &SignInFixture, minutes: i64) -> StepOutcome {
     fixture.app.clock.advance_by(TimeDelta::minutes(minutes));
-    claims_refresh::run_step(fixture.app.state.clone())
+    claims_refresh::run_step(fixture.app.state.clone(), ORG_ID.into())
         .await
         .unwrap()
 }
@@ -125,6 +126,17 @@ async fn concurrent_steps_refresh_a_session_once(pool: PgPool) {
     tokio::join!(run_job_after(&fixture, 15), run_job_after(&fixture, 0));
 
     assert_eq!(list_presented_tokens(&fixture), ["refresh-token-1"]);
+}
+
+#[sqlx::test]
+async fn step_leaves_the_sessions_of_other_organizations(pool: PgPool) {
+    let fixture = SignInFixture::start(pool).await;
+    fixture.sign_in().await;
+    fixture.app.clock.advance_by(TimeDelta::minutes(15));
+
+    let outcome = claims_refresh::run_step(fixture.app.state.clone(), "valley".into()).await;
+
+    assert_eq!(outcome.unwrap(), StepOutcome::Idle);
 }
 
 #[sqlx::test]

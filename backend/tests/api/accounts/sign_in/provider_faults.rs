@@ -1,3 +1,4 @@
+use openidconnect::IssuerUrl;
 use rstest::rstest;
 use serde_json::json;
 use sqlx::PgPool;
@@ -21,6 +22,20 @@ async fn sign_in_works_after_a_key_rotation(pool: PgPool) {
 async fn start_reports_a_provider_outage(pool: PgPool) {
     let fixture = SignInFixture::start(pool).await;
     fixture.provider.lock_state().unavailable_path = Some(DISCOVERY_PATH);
+
+    let response = fixture.post_start(&build_start_body()).await;
+
+    assert_eq!(response.get_error(), (503, "provider_unavailable"));
+}
+
+#[sqlx::test]
+async fn start_times_out_on_a_silent_provider(pool: PgPool) {
+    let silent_listener = std::net::TcpListener::bind("127.0.0.1:0").unwrap();
+    let issuer = format!("http://{}", silent_listener.local_addr().unwrap());
+    let fixture = SignInFixture::start_with_config(pool, |config| {
+        config.organizations[0].oidc.issuer = IssuerUrl::new(issuer).unwrap();
+    })
+    .await;
 
     let response = fixture.post_start(&build_start_body()).await;
 
