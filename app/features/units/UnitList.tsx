@@ -51,6 +51,7 @@ export function UnitList({
             <Text
               variant="heading"
               numberOfLines={1}
+              ellipsizeMode="middle"
               maxFontSizeMultiplier={1.4}
               className="shrink"
             >

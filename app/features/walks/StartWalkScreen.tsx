@@ -55,6 +55,7 @@ export function StartWalkScreen(): ReactElement {
           label={hasEmptySelection ? 'Choose at least one group' : `Start walk · ${unitCountLabel}`}
           icon="walk"
           variant="success"
+          isSingleLine
           isDisabled={hasEmptySelection}
           onPress={() => startWalk(template, groupIds)}
         />

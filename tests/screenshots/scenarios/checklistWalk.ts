@@ -26,6 +26,7 @@ export const scenario: Scenario = {
 
     await app.pressControl('Next');
     for (let tapCount = 0; tapCount < 8; tapCount++) await app.pressControl('All pass');
+    await app.waitForText('10 of 11');
     await app.captureScreen('walk-runner-skipped');
     await app.pressControl('Finish walk');
     await app.captureScreen('walk-summary');
@@ -34,6 +35,7 @@ export const scenario: Scenario = {
     await app.pressControl('Cancel');
     await app.pressControl(/^Unit 101, /);
     await app.pressControl('All pass');
+    await app.waitForText('11 of 11');
     await app.captureScreen('walk-runner-all-checked');
   },
 };

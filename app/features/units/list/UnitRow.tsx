@@ -61,6 +61,7 @@ type UnitFactsProps = Pick<UnitRowProps, 'unit' | 'details'> & { isStacked: bool
 function UnitFacts({ unit, details, isStacked }: UnitFactsProps): ReactElement {
   const isLongNumber = hasLongNumber(unit);
   const hasNumberLine = isStacked || isLongNumber;
+  const maxFontScale = isLongNumber ? 1.25 : 2;
   // At the default font size a long number takes the first of the row's two lines.
   const hasOneBadgeLine = isLongNumber && !isStacked;
   return (
@@ -71,11 +72,12 @@ function UnitFacts({ unit, details, isStacked }: UnitFactsProps): ReactElement {
           weight="bold"
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={maxFontScale}
           className="shrink"
         >
           {unit.number}
         </Text>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
           {formatUnitSize(unit.size)}
         </Text>
       </View>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type ListRenderItemInfo, useWindowDimensions, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { ScreenList, Text } from '@/components';
+import { ContentColumn, ScreenList, Text } from '@/components';
 import { useUserData } from '@/context/UserDataContext';
 
 import { formatGroupTitle } from '../unitLabels';
@@ -11,6 +11,9 @@ import type { RowMetrics } from './listLayout';
 import { type ListScrollOptions, useListScroll } from './useListScroll';
 
 type Unit = Schemas['Unit'];
+
+// No top padding, which would shift every row from its computed offset.
+const CONTENT_STYLE = { flexGrow: 1, paddingBottom: 16 };
 
 export interface UnitRowsProps extends ListScrollOptions {
   groups: readonly Schemas['UnitGroup'][];
@@ -45,11 +48,11 @@ export function UnitRows({
           )}
         >
           {renderRow(unit, metrics)}
-          {!isFirst && <View className="absolute inset-x-0 top-0 h-px bg-border" />}
+          {!isLast && <View className="absolute inset-x-0 bottom-0 h-px bg-border" />}
         </View>
         {nextGroup && (
           <View className="justify-end pb-2" style={{ height: metrics.groupHeaderHeight }}>
-            <Text variant="heading" role="heading" numberOfLines={1}>
+            <Text variant="heading" role="heading" numberOfLines={1} ellipsizeMode="middle">
               {formatGroupTitle(nextGroup)}
             </Text>
           </View>
@@ -59,17 +62,22 @@ export function UnitRows({
   }
 
   return (
-    <ScreenList
-      {...scrollProps}
-      aria-label="Unit list"
-      data={units}
-      renderItem={renderItem}
-      ListEmptyComponent={emptyState}
-      initialNumToRender={Math.ceil(windowHeight / metrics.rowHeight)}
-      windowSize={7}
-      scrollEventThrottle={50}
-      keyboardDismissMode="on-drag"
-      onRefresh={() => sync.refresh()}
-    />
+    <ContentColumn className="flex-1 pt-1">
+      <View className="flex-1 overflow-hidden rounded-t-card">
+        <ScreenList
+          {...scrollProps}
+          aria-label="Unit list"
+          contentContainerStyle={CONTENT_STYLE}
+          data={units}
+          renderItem={renderItem}
+          ListEmptyComponent={emptyState}
+          initialNumToRender={Math.ceil(windowHeight / metrics.rowHeight)}
+          windowSize={7}
+          scrollEventThrottle={50}
+          keyboardDismissMode="on-drag"
+          onRefresh={() => sync.refresh()}
+        />
+      </View>
+    </ContentColumn>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { FooterBar } from '@/components';
+import { FooterBar, useIsLargeText } from '@/components';
 import { CHECK_RESULT_LABELS } from '@/features/units/unitLabels';
 
 import { OK_BUTTON_LABELS } from '../walkLabels';
@@ -20,6 +20,8 @@ interface CheckFooterProps {
 
 export function CheckFooter(props: CheckFooterProps): ReactElement {
   const { walkType, result, nextStep, onMarkOk, onMarkIssue, onNext } = props;
+  const isLargeText = useIsLargeText();
+  const resultLabel = CHECK_RESULT_LABELS[result] + (isLargeText ? '' : ' saved');
   return (
     <FooterBar>
       <View className="flex-row gap-2.5">
@@ -37,7 +39,7 @@ export function CheckFooter(props: CheckFooterProps): ReactElement {
         ) : (
           <ActionButton
             isMain
-            label={[`${CHECK_RESULT_LABELS[result]} saved`, nextStep].filter(Boolean).join(' · ')}
+            label={[resultLabel, nextStep].filter(Boolean).join(' · ')}
             isDisabled={nextStep === undefined}
             onPress={onNext}
           />

@@ -1,10 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Card, IconBadge, LinkButton, RowContent } from '@/components';
+import { Banner, Card, IconBadge, LinkButton, RowContent } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
 import { useServices } from '@/context/ServicesContext';
-import { SyncStateBadge } from '@/features/syncStatus/SyncStateBadge';
 import { statusTones } from '@/theme';
 import { formatTimestamp } from '@/utils/dates';
 
@@ -18,6 +17,7 @@ export function CheckResultCard({
   onChange,
   onEditIssue,
 }: CheckProps & { onEditIssue: () => void }): ReactElement {
+  const navigation = useNavigation();
   const { timezone } = useFacility();
   const now = useServices().clock.now();
   const isIssue = check.result === 'issue';
@@ -47,9 +47,13 @@ export function CheckResultCard({
         }
       />
       {check.syncState === 'failed' && (
-        <View className="flex-row">
-          <SyncStateBadge syncState="failed" />
-        </View>
+        <Banner
+          tone={statusTones.failed}
+          icon="alert-circle-outline"
+          message="This check couldn't be sent."
+          trailingLabel="Review"
+          onPress={() => navigation.navigate('SyncStatus')}
+        />
       )}
     </Card>
   );

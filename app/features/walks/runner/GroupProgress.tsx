@@ -17,7 +17,7 @@ export function GroupProgress({ walkId, group }: GroupProgressProps): ReactEleme
     useWalkChecks(walkId, (checks) => checks.checkedCountByGroupId.get(group.id)).data ?? 0;
   return (
     <View className="min-w-28 gap-1">
-      <Text variant="secondary" className="text-right">
+      <Text variant="secondary">
         {formatCheckedRatio({ checkedCount, unitCount: group.unitCount })}
       </Text>
       <View aria-hidden>

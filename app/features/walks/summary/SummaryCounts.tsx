@@ -44,7 +44,9 @@ export function SummaryCounts({ walk, progress }: SummaryCountsProps): ReactElem
             total={progress.unitCount}
           />
           <View className="flex-1">
-            <Text variant="title">{getProgressHeadline(progress)}</Text>
+            <Text variant="title" maxFontSizeMultiplier={1.4}>
+              {getProgressHeadline(progress)}
+            </Text>
             <Text variant="secondary">
               {formatCheckedRatio(progress)} {selectPlural(progress.unitCount, 'unit')}
             </Text>
