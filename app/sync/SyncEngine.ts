@@ -141,7 +141,8 @@ export class SyncEngine {
   private handleVersionEvent({ facilityId, version }: Schemas['FacilityVersionEvent']): void {
     if (facilityId !== this.activeFacilityId) return;
     this.puller.markFacilityStale(facilityId, version);
-    this.loops.requestPull();
+    // A replay in progress causes events of its own, and ends with one pull for all of them.
+    void (this.loops.replay.isRunning() ? this.loops.replay : this.loops.pull).run();
   }
 
   /** Restarts the WebSocket and the poll timer, which run only in the foreground with a session. */
@@ -150,10 +151,9 @@ export class SyncEngine {
     this.stopWatchingServer = undefined;
     if (this.token === null || !this.isForeground) return;
     const pollTimer = setInterval(() => void this.refresh(), POLL_INTERVAL_MS);
-    const unsubscribe = subscribeToLiveUpdates(this.context.services, this.token, {
-      onReconnect: () => void this.loops.replay.run(),
-      onVersion: (event) => this.handleVersionEvent(event),
-    });
+    const unsubscribe = subscribeToLiveUpdates(this.context.services, this.token, (event) =>
+      this.handleVersionEvent(event),
+    );
     this.stopWatchingServer = () => {
       clearInterval(pollTimer);
       unsubscribe();

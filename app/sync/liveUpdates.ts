@@ -5,12 +5,6 @@ import { getRetryDelay } from './retryLoop';
 
 type VersionEvent = Schemas['FacilityVersionEvent'];
 
-interface LiveUpdateListener {
-  onReconnect(): void;
-  /** Called for each change, and for every facility when the socket opens. */
-  onVersion(event: VersionEvent): void;
-}
-
 function parseVersionEvent(text: string): VersionEvent | null {
   try {
     const event = JSON.parse(text) as VersionEvent;
@@ -20,11 +14,14 @@ function parseVersionEvent(text: string): VersionEvent | null {
   }
 }
 
-/** Keeps a WebSocket to `GET /live` open until the returned function is called. */
+/**
+ * Keeps a WebSocket to `GET /live` open until the returned function is called. The server sends
+ * every facility's version when the socket opens, which covers the events missed before.
+ */
 export function subscribeToLiveUpdates(
   services: Services,
   token: string,
-  listener: LiveUpdateListener,
+  onVersion: (event: VersionEvent) => void,
 ): Unsubscribe {
   const url = `${services.apiUrl.replace(/^http/, 'ws')}/live`;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
@@ -35,12 +32,11 @@ export function subscribeToLiveUpdates(
   function connect(): { close(): void } {
     return services.webSocket.connect(url, token, {
       onOpen() {
-        if (isSubscribed && failureCount > 0) listener.onReconnect();
         failureCount = 0;
       },
       onMessage(text) {
         const event = parseVersionEvent(text);
-        if (isSubscribed && event) listener.onVersion(event);
+        if (isSubscribed && event) onVersion(event);
       },
       onClose() {
         if (!isSubscribed) return;

@@ -87,21 +87,31 @@ function getFailureReason({ errorCode, kind, taskId }: OutboxEntry): string {
   return getCodeMessage(errorCode ?? 'internal');
 }
 
+function formatEntryLine(entry: OutboxEntry, names: RecordNames): string {
+  const { title, content } = describeEntry(entry, names);
+  return content ? `${title}: ${content}` : title;
+}
+
+/** The content includes all typed text, so that the user can copy it before discarding. */
 export function describeFailure(
   { lead, entries }: FailureGroup,
   names: RecordNames,
 ): FailureDescription {
   const reason = getFailureReason(lead);
   const title = `${KIND_LABELS[lead.kind].noun} not sent`;
-  const entry = describeEntry(lead, names);
+  const counts = formatContentCounts(entries);
+  const notes = entries
+    .filter(({ kind }) => kind === 'note.add')
+    .map((note) => formatEntryLine(note, names));
   if (lead.kind === 'task.create') {
     const lines = [
-      joinParts([entry.content, formatContentCounts(entries)]),
+      joinParts([describeEntry(lead, names).content, counts]),
       lead.payload.description,
+      ...notes,
     ];
-    return { title, reason, content: lines.join('\n').trim() };
+    return { title, reason, content: lines.filter(Boolean).join('\n') };
   }
   return entries.length > 1
-    ? { title: 'Walk changes not sent', reason, content: formatContentCounts(entries) }
-    : { title, reason, content: [entry.title, entry.content].filter(Boolean).join(': ') };
+    ? { title: 'Walk changes not sent', reason, content: [counts, ...notes].join('\n') }
+    : { title, reason, content: formatEntryLine(lead, names) };
 }

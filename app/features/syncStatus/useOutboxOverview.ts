@@ -38,7 +38,10 @@ async function readOutboxOverview(sql: SqlConnection): Promise<OutboxOverview> {
   const failureGroups = await readFailureGroups(sql);
   const filter = { where: "state = 'pending'", params: [] };
   const pendingEntries = await selectEntries(sql, filter, LISTED_PENDING_COUNT);
-  const names = await readNames(sql, [...failureGroups.map(({ lead }) => lead), ...pendingEntries]);
+  const names = await readNames(sql, [
+    ...failureGroups.flatMap(({ entries }) => entries),
+    ...pendingEntries,
+  ]);
   return { failureGroups, pendingEntries, names };
 }
 

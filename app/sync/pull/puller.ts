@@ -56,11 +56,22 @@ export function createPuller(context: SyncContext): Puller {
     }
   }
 
+  /** Each upload raises the version, so a series of them shares one pull at its end. */
+  async function listStaleFacilityIds(): Promise<string[]> {
+    const { pendingUploadCount, sendError } = store.getState();
+    const isUploading = pendingUploadCount > 0 && !sendError;
+    const query = `SELECT DISTINCT facility_id AS id FROM outbox
+      WHERE state = 'acknowledged' AND NOT (? AND kind = 'photo.upload')`;
+    const unconfirmedIds = await database.read((sql) => selectIds(sql, query, [isUploading]));
+    for (const facilityId of unconfirmedIds) markFacilityStale(facilityId);
+    return [...requiredVersions]
+      .filter(([, version]) => version === Infinity || !isUploading)
+      .map(([facilityId]) => facilityId);
+  }
+
   async function pullStaleFacilities(): Promise<void> {
-    const query = "SELECT DISTINCT facility_id AS id FROM outbox WHERE state = 'acknowledged'";
-    for (const id of await database.read((sql) => selectIds(sql, query, []))) markFacilityStale(id);
     const errors: unknown[] = [];
-    for (const facilityId of [...requiredVersions.keys()]) {
+    for (const facilityId of await listStaleFacilityIds()) {
       await pullIfStale(facilityId).catch((error: unknown) => errors.push(error));
       if (errors.some(isConnectionError)) break;
     }

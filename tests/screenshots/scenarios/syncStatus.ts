@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import type { AppDriver } from '../AppDriver';
+import { replayFromOtherDevice } from '../otherDevice';
 import type { Scenario } from '../runScenario';
 
 const TOAST_DURATION_MS = 4_000;
@@ -28,24 +27,9 @@ async function queueOfflineWork(app: AppDriver): Promise<void> {
   await app.page.waitForTimeout(TOAST_DURATION_MS);
 }
 
-async function completeWalkOnAnotherDevice({ stack }: AppDriver): Promise<void> {
-  const { token } = await stack.signIn('staff');
-  const [walk] = await stack.query('SELECT id, facility_id FROM walks');
-  const item = {
-    id: randomUUID(),
-    deviceAt: new Date(),
-    kind: 'walk.complete',
-    payload: { walkId: walk?.id },
-  };
-  await fetch(`${stack.apiUrl}/outbox/replay`, {
-    method: 'POST',
-    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
-    body: JSON.stringify({ facilityId: walk?.facility_id, items: [item] }),
-  });
-}
-
 async function captureFailures(app: AppDriver): Promise<void> {
-  await completeWalkOnAnotherDevice(app);
+  const [walk] = await app.stack.query('SELECT id FROM walks');
+  await replayFromOtherDevice(app.stack, { kind: 'walk.complete', payload: { walkId: walk?.id } });
   await app.stack.query('UPDATE users SET can_tasks = false');
   const outage = { status: 503, json: { error: { code: 'unavailable', message: 'simulated' } } };
   await app.page.route('**/outbox/replay', (route) => route.fulfill(outage));
@@ -56,6 +40,7 @@ async function captureFailures(app: AppDriver): Promise<void> {
   await app.page.unroute('**/outbox/replay');
   await app.pressControl('Sync now');
   await app.waitForText('Task not sent');
+  await app.findControl('Sync now').click({ trial: true });
   await app.captureScreen('sync-failed');
   await app.pressControl('Discard');
   await app.captureScreen('sync-discard');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** Devices 0 and 1 belong to one user, and device 2 to another. */
 export const DEVICE_LOGINS = ['staff', 'staff', 'manager'] as const;

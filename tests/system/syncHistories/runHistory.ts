@@ -41,7 +41,7 @@ export interface Outcome {
   devices: DeviceOutcome[];
   server: SnapshotRow[];
   /** Most recently completed first, after the open ones. */
-  walks: { id: string; userId: string }[];
+  walks: Pick<Schemas['Walk'], 'id' | 'userId' | 'state'>[];
   auditEvents: AuditEvent[];
 }
 
@@ -162,7 +162,7 @@ export function runHistory(
       devices: await Promise.all(devices.map(readDeviceOutcome)),
       server: await readServerSnapshot(stack),
       walks: await stack.query(
-        'SELECT id, user_id AS "userId" FROM walks ORDER BY completed_at DESC',
+        'SELECT id, user_id AS "userId", state FROM walks ORDER BY completed_at DESC',
       ),
       auditEvents: await readAuditEvents(stack, lastAuditSequence),
     };

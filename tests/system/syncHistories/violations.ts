@@ -1,5 +1,3 @@
-import { RETAINED_WALK_COUNT } from '@/sync/cache/changesPage';
-
 import type { DeviceOutcome, Outcome } from './runHistory';
 import type { SnapshotRow } from './snapshots';
 
@@ -105,10 +103,21 @@ export function findMergedWalks({ devices }: Outcome): Saved[] {
     .map(({ operation }) => operation);
 }
 
-/** Compares the shared records and the user's own walks, except those old enough to be pruned. */
+/**
+ * Compares the shared records and the user's own walks. A device may lack a whole walk only if a
+ * first pull omits it: one that is neither open nor the last completed.
+ */
 export function findDivergentRows({ devices, server, walks }: Outcome): string[] {
+  const lastCompletedWalk = walks.find(({ state }) => state === 'completed');
   return devices.flatMap(({ userId, snapshot }, deviceIndex) => {
-    const ownWalks = walks.slice(0, RETAINED_WALK_COUNT).filter((walk) => walk.userId === userId);
+    const ownWalks = walks
+      .filter((walk) => walk.userId === userId)
+      .filter(
+        (walk) =>
+          walk.state === 'inProgress' ||
+          walk === lastCompletedWalk ||
+          snapshot.some(({ id }) => id === walk.id),
+      );
     const serializeRows = (rows: SnapshotRow[]) =>
       rows
         .filter(({ walkId }) => walkId === null || ownWalks.some(({ id }) => id === walkId))

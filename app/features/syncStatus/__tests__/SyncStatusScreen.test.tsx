@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildWalk, FACILITY_ID } from '@tests/support/builders';
 import { buildErrorResponse, type FakeApi } from '@tests/support/fakeApi';
@@ -10,12 +10,9 @@ import {
   buildUnitOwner,
 } from '@tests/support/operations';
 import { startFakeApiClient, type SyncClient } from '@tests/support/SyncClient';
+import { pressControl } from '@tests/support/walkSteps';
 
 const walk = buildWalk();
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
 
 /** Queues work offline in an earlier run of the app, then renders Facility home. */
 async function renderWithOutbox(
@@ -42,7 +39,7 @@ function queueCheckAndNote(client: SyncClient) {
 describe('offline with pending work', () => {
   async function openSyncStatus() {
     const app = await renderWithOutbox(queueCheckAndNote, { isOffline: true });
-    await pressButton('Offline. Saved on this phone. 2 pending');
+    await pressControl('Offline. Saved on this phone. 2 pending');
     return app;
   }
 
@@ -54,7 +51,7 @@ describe('offline with pending work', () => {
   it('sends them on "Sync now"', async () => {
     const { api } = await openSyncStatus();
     api.setOffline(false);
-    await pressButton('Sync now');
+    await pressControl('Sync now');
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
   });
 });
@@ -71,7 +68,7 @@ it('shows the progress of photo uploads', async () => {
       rawBody.includes(firstId) ? forward() : new Promise(() => {}),
     );
   });
-  await pressButton('Sending photos… 2 pending');
+  await pressControl('Sending photos… 2 pending');
   expect(await screen.findByText('1 of 3 sent · checks and notes are in')).toBeOnTheScreen();
 });
 
@@ -81,7 +78,7 @@ describe('a task rejected for lack of permission', () => {
       api.getRejection = () => 'permission_denied';
       return client.enqueue(buildTaskCreate({ unitId: client.unitIds[0] }));
     });
-    await pressButton('1 change not sent. Review');
+    await pressControl('1 change not sent. Review');
     await screen.findByText('Task not sent');
     return app;
   }
@@ -97,24 +94,24 @@ describe('a task rejected for lack of permission', () => {
   it('is sent on "Try again" once access has returned', async () => {
     const { api } = await openSyncStatus();
     api.getRejection = () => undefined;
-    await pressButton('Try again');
+    await pressControl('Try again');
     await screen.findByText('Everything is synced');
     expect(api.database.getRecords('tasks')).toHaveLength(1);
   });
 
   it('is deleted after "Discard" is confirmed', async () => {
     const app = await openSyncStatus();
-    await pressButton('Discard');
+    await pressControl('Discard');
     await screen.findByText('Discard this change?');
-    await pressButton('Discard');
+    await pressControl('Discard');
     await screen.findByText('Everything is synced');
     expect(await app.querySqlite('SELECT id FROM outbox')).toEqual([]);
   });
 
   it('is kept if the confirmation is declined', async () => {
     const app = await openSyncStatus();
-    await pressButton('Discard');
-    await pressButton('Keep');
+    await pressControl('Discard');
+    await pressControl('Keep');
     expect(await app.querySqlite('SELECT state FROM outbox')).toEqual([{ state: 'failed' }]);
   });
 });
@@ -125,9 +122,9 @@ it('saves the changes to a completed walk as a separate walk', async () => {
       JSON.stringify(item).includes(walk.id) ? 'walk_completed' : undefined;
     return queueCheckAndNote(client);
   });
-  await pressButton('2 changes not sent. Review');
-  await screen.findByText('1 check · 1 note');
-  await pressButton('Save as a separate walk');
+  await pressControl('2 changes not sent. Review');
+  await screen.findByText('1 check · 1 note Note on unit 101: Latch is bent');
+  await pressControl('Save as a separate walk');
   await screen.findByText('Everything is synced');
   expect(app.api.appliedItems.map((item) => item.kind)).toEqual([
     'walk.start',
