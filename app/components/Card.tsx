@@ -50,13 +50,7 @@ export function Card({
   );
 }
 
-export function CardHeader({
-  title,
-  accessory,
-}: {
-  title: string;
-  accessory?: ReactNode;
-}): ReactElement {
+function CardHeader({ title, accessory }: { title: string; accessory?: ReactNode }): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
       <Text variant="heading" role="heading" className="shrink">
