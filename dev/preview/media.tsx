@@ -3,7 +3,7 @@ import { Image, StyleSheet } from 'react-native';
 
 import type { CameraPreviewProps, CameraService, LibraryService } from '@/platform/types';
 
-import { getDenialKey, type PreviewPermission } from './protocol';
+import { CAMERA_FAILURE_KEY, getDenialKey, type PreviewPermission } from './protocol';
 import { drawSampleImage } from './sampleImage';
 
 async function hasPermission(permission: PreviewPermission): Promise<boolean> {
@@ -17,10 +17,11 @@ export async function openSettings(): Promise<void> {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
-function Preview({ ref, onReady }: CameraPreviewProps): ReactElement {
+function Preview({ ref, onReady, onError }: CameraPreviewProps): ReactElement {
   const [uri] = useState(() => drawSampleImage(0));
   useImperativeHandle(ref, () => ({ takePicture: async () => uri }));
-  return <Image source={{ uri }} style={StyleSheet.absoluteFill} onLoad={onReady} />;
+  const onLoad = localStorage.getItem(CAMERA_FAILURE_KEY) === null ? onReady : onError;
+  return <Image source={{ uri }} style={StyleSheet.absoluteFill} onLoad={onLoad} />;
 }
 
 export const camera: CameraService = {

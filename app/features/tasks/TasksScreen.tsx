@@ -76,7 +76,7 @@ export function TasksScreen(): ReactElement {
         subtitle={openCount > 0 ? `${formatNumber(openCount)} open at ${name}` : name}
         actions={<IconButton icon="add" label="New task" onPress={openForm} />}
       >
-        <SyncBanner />
+        {download?.isReadyOffline && <SyncBanner />}
       </Header>
       <TaskFilterChips tasks={tasks} filter={filter} onChange={changeFilter} />
       <TaskList

@@ -1,6 +1,7 @@
 import type { Route } from 'playwright-core';
 
 import type { Schemas } from '../../../app/api/types';
+import { CAMERA_FAILURE_KEY } from '../../../dev/preview/protocol';
 import type { AppDriver } from '../AppDriver';
 import type { Scenario } from '../runScenario';
 
@@ -38,6 +39,14 @@ async function capturePastDueDate(app: AppDriver): Promise<void> {
   await app.pressControl('Today');
 }
 
+async function captureCameraFailure(app: AppDriver): Promise<void> {
+  await app.page.evaluate((key) => localStorage.setItem(key, 'true'), CAMERA_FAILURE_KEY);
+  await app.pressControl('Open camera');
+  await app.waitForText("The camera didn't start");
+  await app.captureScreen('photos-camera-failed');
+  await app.pressControl('Done');
+}
+
 export const scenario: Scenario = {
   hasSampleWalks: false,
   async run(app) {
@@ -47,6 +56,7 @@ export const scenario: Scenario = {
     await app.fillField('Title', 'Replace bent latch');
     await app.pressControl('Choose from library');
     await app.waitForText('Photos · 1 of 10');
+    await captureCameraFailure(app);
     await capturePastDueDate(app);
     await app.pressControl('Create task');
 

@@ -60,10 +60,7 @@ async function captureNotes(app: AppDriver): Promise<void> {
 
 async function captureViewer(app: AppDriver): Promise<void> {
   const { mouse } = app.page;
-  await app.pressControl('Photo 1');
-  await app.captureScreen('photos-viewer');
   await app.setOffline(true);
-  await app.pressControl('Close photo');
   await app.pressControl('Choose from library');
   await app.pressControl('Photo 2, pending');
   await app.captureScreen('photos-viewer-pending');
@@ -77,7 +74,9 @@ async function captureViewer(app: AppDriver): Promise<void> {
   await mouse.up();
   await app.waitForText('Photo 1 of 2');
   await app.captureScreen('photos-viewer-offline');
-  await app.pressControl('Next photo');
+  await app.setOffline(false);
+  await app.page.getByText(/this photo/i).waitFor({ state: 'hidden' });
+  await app.captureScreen('photos-viewer');
   await mouse.dblclick(app.isTablet ? 700 : 300, 460, { delay: 40 });
   await app.captureScreen('photos-viewer-zoom');
   await app.pressControl('Close photo');
@@ -108,8 +107,11 @@ export const scenario: Scenario = {
 
     await app.pressControl(/^Replace bent latch/);
     await app.pressControl('Choose from library');
+    await app.findControl('Photo 1').waitFor();
     await captureExistingTasks(app);
     await captureViewer(app);
+    await app.setOffline(true);
+    await app.pressControl('Choose from library');
     await captureNotes(app);
     await app.captureScreen('tasks-detail');
 

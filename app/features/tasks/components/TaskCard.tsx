@@ -33,17 +33,20 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps): ReactEleme
 
   return (
     <View
-      className={clsx('flex-row rounded-card', isSelected ? 'bg-selected' : 'bg-surface')}
+      className={clsx(
+        'flex-row rounded-card border-2',
+        isSelected ? 'border-accent bg-selected' : 'border-surface bg-surface',
+      )}
       style={shadows.card}
     >
-      <View className="pl-1.5 pt-[3px]">
+      <View className="pl-1 pt-px">
         <TaskCheckbox task={task} />
       </View>
       <Touchable
         aria-label={[task.title, ...details, describeBadges(task, today)].join(', ')}
         aria-selected={isSelected}
         onPress={() => onOpen(task.id)}
-        className="flex-1 py-4 pl-0.5 pr-4"
+        className="flex-1 py-3.5 pl-0.5 pr-3.5"
       >
         <Text variant="strong" numberOfLines={3}>
           {task.title}

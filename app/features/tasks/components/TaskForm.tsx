@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import type { ScrollView, TextInput } from 'react-native';
+import { type ScrollView, type TextInput, View } from 'react-native';
 
 import {
   Button,
@@ -34,60 +34,73 @@ export function TaskForm({
   const scrollRef = useRef<ScrollView>(null);
   const titleRef = useRef<TextInput>(null);
   const descriptionRef = useRef<TextInput>(null);
+  const contentRef = useRef<View>(null);
+  const dueDateRef = useRef<View>(null);
+
+  function scrollToDueDate(): void {
+    if (contentRef.current === null) return;
+    dueDateRef.current?.measureLayout(contentRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y }),
+    );
+  }
 
   function submitOrRevealError(): void {
     const { title, description, dueDate } = form.submitTask();
     if (title) titleRef.current?.focus();
     else if (description) descriptionRef.current?.focus();
-    else if (dueDate) scrollRef.current?.scrollToEnd();
+    else if (dueDate) scrollToDueDate();
   }
 
   return (
     <>
       <ScreenScroll ref={scrollRef}>
-        {banner}
-        {values.unitId !== null && (
-          <ExistingTasksCard unitId={values.unitId} newTaskId={options.taskId} />
-        )}
-        <Card>
-          <TextField
-            ref={titleRef}
-            label="Title"
-            placeholder="What needs doing?"
-            defaultValue={options.initialValues.title}
-            error={errors.title}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onChangeText={(title) => updateValues({ title })}
-            onSubmitEditing={() => descriptionRef.current?.focus()}
-          />
-          <TextField
-            ref={descriptionRef}
-            multiline
-            label="Description"
-            placeholder="Optional details"
-            defaultValue={options.initialValues.description}
-            error={errors.description}
-            onChangeText={(description) => updateValues({ description })}
-          />
-          <UnitField unitId={values.unitId} onChange={(unitId) => updateValues({ unitId })} />
-          <DueDateField
-            dueDate={values.dueDate}
-            error={errors.dueDate}
-            onChange={(dueDate) => updateValues({ dueDate })}
-          />
-          <FormField label="Priority">
-            <SegmentedControl
-              label="Priority"
-              options={PRIORITY_OPTIONS}
-              value={values.priority}
-              onChange={(priority) => updateValues({ priority })}
+        <View ref={contentRef} collapsable={false} className="gap-3">
+          {banner}
+          {values.unitId !== null && (
+            <ExistingTasksCard unitId={values.unitId} newTaskId={options.taskId} />
+          )}
+          <Card>
+            <TextField
+              ref={titleRef}
+              label="Title"
+              placeholder="What needs doing?"
+              defaultValue={options.initialValues.title}
+              error={errors.title}
+              returnKeyType="next"
+              submitBehavior="submit"
+              onChangeText={(title) => updateValues({ title })}
+              onSubmitEditing={() => descriptionRef.current?.focus()}
             />
-          </FormField>
-          <FormField label={`Photos · ${formatPhotoCount(form.photoCount)}`}>
-            <PhotoEditor target={options.photoTarget} />
-          </FormField>
-        </Card>
+            <TextField
+              ref={descriptionRef}
+              multiline
+              label="Description"
+              placeholder="Optional details"
+              defaultValue={options.initialValues.description}
+              error={errors.description}
+              onChangeText={(description) => updateValues({ description })}
+            />
+            <UnitField unitId={values.unitId} onChange={(unitId) => updateValues({ unitId })} />
+            <View ref={dueDateRef} collapsable={false}>
+              <DueDateField
+                dueDate={values.dueDate}
+                error={errors.dueDate}
+                onChange={(dueDate) => updateValues({ dueDate })}
+              />
+            </View>
+            <FormField label="Priority">
+              <SegmentedControl
+                label="Priority"
+                options={PRIORITY_OPTIONS}
+                value={values.priority}
+                onChange={(priority) => updateValues({ priority })}
+              />
+            </FormField>
+            <FormField label={`Photos · ${formatPhotoCount(form.photoCount)}`}>
+              <PhotoEditor target={options.photoTarget} />
+            </FormField>
+          </Card>
+        </View>
       </ScreenScroll>
       <FooterBar>
         {form.errorMessage && <FieldError message={form.errorMessage} />}
