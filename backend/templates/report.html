@@ -14,6 +14,8 @@
   * { -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   h2, thead { break-after: avoid; }
   .entry, img, tr, thead { break-inside: avoid; }
+  .entry { display: flex; flex-wrap: wrap; column-gap: 16px; }
+  .entry > :first-child { flex: 1 1 260px; }
   .units { width: 100%; margin-top: 10px; border-collapse: collapse; table-layout: fixed; font-size: 10px; line-height: 1.3; }
   .units th, .units td { padding: 3px 3px; border-bottom: 1px solid #E5E7EB; text-align: left; vertical-align: top; }
   .units th { color: #4B5563; font-weight: 400; }
@@ -64,7 +66,7 @@
 {% for section in sections %}
   {{ write_heading(format!("{} · {}", section.title, section.record_count)) }}
   {% for entry in section.entries.iter().take(*entry_limit) %}
-    <div class="entry" style="padding:9px 0;border-bottom:1px solid #E5E7EB"><b style="font-size:16px">{{ entry.heading }}</b>
+    <div class="entry" style="padding:9px 0;border-bottom:1px solid #E5E7EB"><div><b style="font-size:16px">{{ entry.heading }}</b>
     {% for (label, tone) in entry.badges +%} <span style="padding:2px 7px;border-radius:7px;font-size:12px;font-weight:600;white-space:nowrap;
       {% match tone %}
         {% when Tone::Danger %} background:#FEE2E2;color:#991B1B
@@ -83,12 +85,13 @@
     {% for paragraph in entry.paragraphs if !paragraph.is_empty() %}
       <div style="margin-top:3px">{{ paragraph|linebreaksbr }}</div>
     {% endfor %}
+    </div><div>
     {% for photo in entry.photos %}
       {% if let Some(url) = image_urls.get(photo.id) %}
         <img src="{{ url }}" alt="Photo of unit {{+ entry.heading }}" height="120" style="max-width:100%;margin:6px 6px 0 0;border-radius:8px;vertical-align:top;object-fit:cover">
       {% endif %}
     {% endfor %}
-    </div>
+    </div></div>
   {% endfor %}
   {% if section.entries.len() > entry_limit %}
     <p style="color:#4B5563"><b>{{ section.truncation_text }}</b></p>

@@ -49,6 +49,8 @@ pub async fn list_walks(
         query.has_issues,
         PAGE_SIZE as i64 + 1,
     )
+    // A reused statement gets a generic plan, which cannot use the index of an optional filter.
+    .persistent(false)
     .fetch_all(&mut *connection)
     .await?;
     let next_cursor = (walk_ids.len() > PAGE_SIZE).then(|| walk_ids[PAGE_SIZE - 1]);

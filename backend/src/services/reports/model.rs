@@ -82,7 +82,11 @@ async fn load_actions(
     .fetch_all(&mut *connection)
     .await?;
     let action_ids: Vec<Uuid> = rows.iter().map(|row| row.id).collect();
-    let notes = load_notes(connection, None, &action_ids).await?;
+    let notes = if permissions.can_delinquency {
+        load_notes(connection, None, &action_ids).await?
+    } else {
+        Vec::new()
+    };
     let mut notes_by_action = group_by_owner(notes, |note| note.owner);
     let entries = rows.into_iter().map(|row| ReportAction {
         unit_number: row.unit_number,

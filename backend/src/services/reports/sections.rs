@@ -185,7 +185,7 @@ fn build_action_entry(entry: &ReportAction, times: TimeFormatter) -> Entry<'_> {
     let action = &entry.action;
     let state_badge = match action.fms_state {
         FmsState::Applied => ("Confirmed", Tone::Success),
-        FmsState::Pending => ("Waiting for the FMS", Tone::Warning),
+        FmsState::Pending => ("Waiting for FMS", Tone::Warning),
         FmsState::Rejected => ("Rejected", Tone::Danger),
     };
     let mut paragraphs = vec![action.outcome.clone()];

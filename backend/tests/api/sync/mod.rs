@@ -26,7 +26,7 @@ mod walk_resumption;
 mod walk_start;
 
 /// What nearly every test of this directory uses.
-mod prelude {
+pub mod prelude {
     pub use latchwalk_server::clock::Clock;
     pub use latchwalk_server::models::*;
     pub use reqwest::StatusCode;
