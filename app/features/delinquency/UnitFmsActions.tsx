@@ -25,11 +25,24 @@ export function UnitFmsActions({ unit }: { unit: Schemas['Unit'] }): ReactElemen
   const canFollowUp = canDelinquency && (unit.status === 'occupied' || unit.delinquent === true);
   if (!canOverlock && !canFollowUp && !followUp) return null;
 
+  function openOverlockDialog(): void {
+    setFollowUpResponse(undefined);
+    overlockFlow.openDialog(unit);
+  }
+
+  function openFollowUpSheet(): void {
+    overlockFlow.clearAttempt();
+    setFollowUpResponse(undefined);
+    setIsFollowUpOpen(true);
+  }
+
   const overlock = overlockFlow.result?.action ?? unconfirmedOverlock;
   const isUnavailable = unavailableReason !== null;
   return (
     <>
-      {overlock && <ActionStateBanner action={overlock} unitNumber={unit.number} />}
+      {overlock && !overlockFlow.openAttempt && (
+        <ActionStateBanner action={overlock} unitNumber={unit.number} />
+      )}
       {followUp && <ActionStateBanner action={followUp} unitNumber={unit.number} />}
       <ButtonRow>
         {canOverlock && (
@@ -40,7 +53,7 @@ export function UnitFmsActions({ unit }: { unit: Schemas['Unit'] }): ReactElemen
             accessibilityLabel={unit.overlocked ? 'Remove overlock' : 'Overlock'}
             accessibilityHint={unavailableReason ?? undefined}
             isDisabled={isUnavailable || overlock?.fmsState === 'pending'}
-            onPress={() => overlockFlow.openDialog(unit)}
+            onPress={openOverlockDialog}
           />
         )}
         {canFollowUp && (
@@ -50,7 +63,7 @@ export function UnitFmsActions({ unit }: { unit: Schemas['Unit'] }): ReactElemen
             label="Follow up"
             accessibilityHint={unavailableReason ?? undefined}
             isDisabled={isUnavailable}
-            onPress={() => setIsFollowUpOpen(true)}
+            onPress={openFollowUpSheet}
           />
         )}
       </ButtonRow>

@@ -1,4 +1,3 @@
-import { isApiRejection } from '@/api/ApiError';
 import type { Schemas } from '@/api/types';
 import { useFacility } from '@/context/FacilityContext';
 import { useServices } from '@/context/ServicesContext';
@@ -22,7 +21,7 @@ export function useUnavailableReason(): string | null {
   });
 }
 
-/** Each request joins the open walk, and resolves after a pull has refreshed the unit. */
+/** Each request joins the open walk, and is followed by a pull that refreshes the unit. */
 export function useActionRequests(): ActionRequests {
   const { api, sync } = useUserData();
   const { haptics } = useServices();
@@ -31,16 +30,9 @@ export function useActionRequests(): ActionRequests {
   async function sendAction(post: (walkId?: string) => Promise<Action>): Promise<Action> {
     // The server links an action only to a walk that it has received.
     if (openWalk?.syncState === 'pending') await sync.refresh();
-    try {
-      const action = await post(openWalk?.id);
-      await sync.refresh();
-      haptics.play(HAPTIC_PATTERNS[action.fmsState]);
-      return action;
-    } catch (error) {
-      // The cached permissions or pending actions that allowed the request are out of date.
-      if (isApiRejection(error)) void sync.refresh();
-      throw error;
-    }
+    const action = await post(openWalk?.id).finally(() => void sync.refresh());
+    haptics.play(HAPTIC_PATTERNS[action.fmsState]);
+    return action;
   }
 
   return {

@@ -10,6 +10,7 @@ async function captureFollowUp(app: AppDriver) {
   await app.captureScreen('follow-up-sheet');
   await app.pressControl('Log follow-up');
   await app.waitForText('Follow-up confirmed for 104.');
+  await app.waitForText('Follow-up history');
   await app.captureScreen('follow-up-confirmed');
 }
 
@@ -19,6 +20,7 @@ async function captureHistory(app: AppDriver) {
   await app.waitForText('Overlock unit 104?');
   await app.pressControl('Overlock');
   await app.waitForText('Overlock rejected for 104.');
+  await app.waitForText(/^Paid$/);
   await app.captureScreen('follow-up-unit-overlock-rejected');
   await app.scrollToText('Asked us to call the work number next time.');
   await app.captureScreen('follow-up-history');

@@ -7,6 +7,7 @@ async function captureRejection(app: AppDriver) {
   await app.captureScreen('overlocks-confirm');
   await app.pressControl('Overlock');
   await app.waitForText('Overlock rejected for 221.');
+  await app.waitForText('Past due, no overlock · 7');
   await app.captureScreen('overlocks-rejected');
 }
 
