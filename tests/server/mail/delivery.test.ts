@@ -36,6 +36,21 @@ it('delivers an HTML part, a plain-text part and the CSV', async () => {
   ]);
 });
 
+it.each([
+  ['manager', false],
+  ['staff', true],
+])(
+  'renders with the permissions of whoever saved the recipients, when %s lacks delinquency',
+  async (login, expected) => {
+    stack.identity.setClaims(login, { permissions: ['reports'] });
+
+    await queueReport(stack);
+    await waitForSend(stack);
+
+    expect(stack.mail.messages[0].attachments[0].content.includes('Days past due')).toBe(expected);
+  },
+);
+
 describe('an SMTP server that answers 250, 550 and 250', () => {
   beforeEach(async () => {
     stack.mail.refuseRecipient('b@example.com', 550);

@@ -3,12 +3,14 @@ import type { Stack } from '@tests/support/stack';
 import { startStackClient } from '@tests/support/SyncClient';
 import { waitUntil } from '@tests/support/waitUntil';
 
-/** Completes a walk with automatic email on. */
+/** The manager turns automatic email on, then staff complete a walk. */
 export async function queueReport(stack: Stack, recipients = ['owner@example.com']) {
-  const client = await startStackClient(stack);
-  await client.enqueue({ kind: 'reportSetting.update', payload: { autoEmail: true, recipients } });
-  await client.enqueue(buildWalkComplete(await client.startWalk()));
-  await client.drainOutbox();
+  const manager = await startStackClient(stack, 'manager');
+  await manager.enqueue({ kind: 'reportSetting.update', payload: { autoEmail: true, recipients } });
+  await manager.drainOutbox();
+  const staff = await startStackClient(stack, 'staff');
+  await staff.enqueue(buildWalkComplete(await staff.startWalk()));
+  await staff.drainOutbox();
 }
 
 /** Returns the first row of `report_sends` that satisfies the SQL `condition`. */
