@@ -24,7 +24,7 @@ export {
 export { useGetWalkChecks, useUnitCheck, useWalkChecks } from './checks';
 export { useDelinquencyActions } from './delinquencyActions';
 export { useChecklistTemplates, useFacilities, useFacilityDownload } from './facilities';
-export { useReportSends, useReportSetting } from './reports';
+export { useReportSetting } from './reports';
 export { useFailedItemCount, useRefresh, useSyncStatus } from './syncStatus';
 export { useTasks } from './tasks';
 export { useGroups, useUnits } from './units';

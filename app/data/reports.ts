@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { Schemas } from '@/api/types';
 import { selectJsonRow } from '@/database/queries';
 import type { SqlConnection } from '@/platform/types';
-import { filterByFacility, selectRecords } from '@/sync/cache/records';
+import { filterByFacility } from '@/sync/cache/records';
 import { selectEntriesOfKinds } from '@/sync/outbox/outboxTable';
 import { type LocalReportSetting, overlayReportSetting } from '@/sync/overlay/reportSetting';
 
@@ -24,12 +23,4 @@ export function useReportSetting(
   facilityId: string | undefined,
 ): UseQueryResult<LocalReportSetting> {
   return useLocalQuery(['reports', 'setting'], facilityId, readReportSetting);
-}
-
-export function useReportSends(
-  facilityId: string | undefined,
-): UseQueryResult<Schemas['ReportSend'][]> {
-  return useLocalQuery(['reports', 'sends'], facilityId, (sql, id) =>
-    selectRecords(sql, 'report_sends', filterByFacility(id)),
-  );
 }

@@ -101,13 +101,6 @@ CREATE TABLE delinquency_actions (
 );
 CREATE INDEX delinquency_actions_by_facility ON delinquency_actions (facility_id);
 
-CREATE TABLE report_sends (
-  id TEXT PRIMARY KEY,
-  facility_id TEXT NOT NULL,
-  data TEXT NOT NULL,
-  walk_id TEXT AS (data ->> '$.walkId') STORED
-);
-
 CREATE TABLE cached_responses (
   facility_id TEXT NOT NULL,
   key TEXT NOT NULL,

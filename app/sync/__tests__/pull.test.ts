@@ -9,7 +9,6 @@ import {
   buildGroupsWithUnits,
   buildNote,
   buildPhoto,
-  buildReportSend,
   buildTask,
   buildWalk,
   FACILITY_ID,
@@ -167,7 +166,6 @@ describe.each([
       photos: [buildPhoto()],
       unitChecks: [buildCheck({ result: 'issue', issueReasons: ['paidStillOverlocked', 'leak'] })],
       delinquencyActions: [buildDelinquencyAction(), buildDelinquencyAction({ type: 'call' })],
-      reportSends: [buildReportSend()],
       reportSetting: { autoEmail: true, recipients: ['manager@example.com'] },
     });
     api.interceptRequests(/replay$|units$/, () => null);
@@ -177,7 +175,7 @@ describe.each([
     return client;
   }
 
-  it.each(['tasks', 'notes', 'photos', 'delinquency_actions', 'report_sends', 'report_settings'])(
+  it.each(['tasks', 'notes', 'photos', 'delinquency_actions', 'report_settings'])(
     'the %s table is empty',
     async (table) => {
       const { device } = await pullRevocation();

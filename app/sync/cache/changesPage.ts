@@ -22,7 +22,6 @@ async function saveRecords(sql: SqlConnection, page: ChangesPage): Promise<void>
   await upsertRecords(sql, 'photos', facilityId, page.photos);
   await upsertRecords(sql, 'tasks', facilityId, page.tasks);
   await upsertRecords(sql, 'delinquency_actions', facilityId, page.delinquencyActions);
-  await upsertRecords(sql, 'report_sends', facilityId, page.reportSends);
   await sql.runAsync(`DELETE FROM photos WHERE id IN ${JSON_LIST}`, [
     JSON.stringify(page.deletedPhotoIds),
   ]);
@@ -53,7 +52,7 @@ async function deleteOldWalks(sql: SqlConnection, facilityId: string): Promise<v
      RETURNING id`,
     [facilityId, RETAINED_WALK_COUNT],
   );
-  for (const table of ['unit_checks', 'notes', 'photos', 'report_sends']) {
+  for (const table of ['unit_checks', 'notes', 'photos']) {
     const statement = `DELETE FROM ${table} WHERE walk_id IN ${JSON_LIST}`;
     await sql.runAsync(statement, [JSON.stringify(walkIds)]);
   }
@@ -69,7 +68,8 @@ function getPageChange(page: ChangesPage): DataChange {
   if (page.tasks.length > 0) topics.push('tasks');
   if (page.delinquencyActions.length > 0) topics.push('delinquencyActions');
   if (page.reportSetting) topics.push('reports');
-  if (page.reportSends.length > 0) topics.push('reports', 'responses');
+  // Screens read the state of a send from the history and report responses.
+  if (page.reportSends.length > 0) topics.push('responses');
   return { topics, checks: page.unitChecks };
 }
 

@@ -17,7 +17,6 @@ const FACILITY_TABLES = [
   'photos',
   'tasks',
   'delinquency_actions',
-  'report_sends',
   'cached_responses',
 ];
 

@@ -24,10 +24,7 @@ const STATEMENTS_BY_MISSING_PERMISSION: Record<Permission, string[]> = {
     'DELETE FROM notes WHERE facility_id = ? AND task_id IS NOT NULL',
     'DELETE FROM photos WHERE facility_id = ? AND task_id IS NOT NULL',
   ],
-  canReports: [
-    'DELETE FROM report_settings WHERE facility_id = ?',
-    'DELETE FROM report_sends WHERE facility_id = ?',
-  ],
+  canReports: ['DELETE FROM report_settings WHERE facility_id = ?'],
 };
 
 /** Units and stored responses were rendered for the old permissions, and are fetched again. */

@@ -11,7 +11,6 @@ interface RecordsByTable {
   photos: Schemas['Photo'];
   tasks: Schemas['Task'];
   delinquency_actions: Schemas['DelinquencyAction'];
-  report_sends: Schemas['ReportSend'];
 }
 
 export function filterByFacility(facilityId: string): SqlFilter {
