@@ -100,15 +100,20 @@ export function formatTimeRange(start: Instant, end: Instant, timeZone: string):
   return `${isSamePeriod ? startTime.slice(0, -3) : startTime} – ${endTime}`;
 }
 
+/** Avoids `formatToParts`, where Hermes on iOS splits a zone name into several parts. */
+function getZoneName(instant: Instant, timeZone: string, timeZoneName: 'short' | 'long'): string {
+  const formatter = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName });
+  return formatter.format(new Date(instant)).replace(/^[\d/]+,?\s*/, '');
+}
+
 /** "CST". */
 export function formatZoneAbbreviation(instant: Instant, timeZone: string): string {
-  return formatInTimeZone(new Date(instant), timeZone, 'zzz');
+  return getZoneName(instant, timeZone, 'short');
 }
 
 /** "Central Time". */
 export function formatZoneName(instant: Instant, timeZone: string): string {
-  const name = formatInTimeZone(new Date(instant), timeZone, 'zzzz');
-  return name.replace(/ (Standard|Daylight) Time$/, ' Time');
+  return getZoneName(instant, timeZone, 'long').replace(/ (Standard|Daylight) Time$/, ' Time');
 }
 
 /** "under a minute", "42 minutes", "1 hour 5 minutes" or "2 days". */

@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useRef } from 'react';
 
-import { Text } from '@/components';
+import { Text, useAnnouncement } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
 import { useOpenWalk } from '@/data';
 import { SyncStatusBadge } from '@/features/syncStatus/SyncStatusBadge';
@@ -43,6 +44,11 @@ export function UnitDirectory(props: UnitDirectoryProps): ReactElement {
     return units.filter(createUnitPredicate(filters, (unit) => getUnitResult(scope, checks, unit)));
   }, [units, filters, openWalk, checks]);
 
+  const matchLabel = hasActiveFilters(filters)
+    ? formatCount(listedUnits.length, 'match', 'matches')
+    : null;
+  useAnnouncement(useIsFocused() ? matchLabel : null);
+
   return (
     <>
       <IncompleteDownloadBanner />
@@ -57,15 +63,7 @@ export function UnitDirectory(props: UnitDirectoryProps): ReactElement {
         filters={filters}
         initialAnchor={null}
         scrollerRef={scroller}
-        accessory={
-          hasActiveFilters(filters) ? (
-            <Text variant="secondary" aria-live="polite">
-              {formatCount(listedUnits.length, 'match', 'matches')}
-            </Text>
-          ) : (
-            <SyncStatusBadge />
-          )
-        }
+        accessory={matchLabel ? <Text variant="secondary">{matchLabel}</Text> : <SyncStatusBadge />}
         renderRow={(unit, metrics) => (
           <DirectoryRow
             unit={unit}

@@ -54,6 +54,7 @@ export function ChecklistRows({ walk, check, onChange }: CheckProps): ReactEleme
           <SegmentedControl
             label={item.label}
             options={getSegments(item)}
+            isContentSized={!isStacked}
             value={check.itemResults[item.id]}
             onChange={(itemResult) => onChange(setItemResult(check, items, item.id, itemResult))}
           />
