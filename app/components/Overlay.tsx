@@ -1,5 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { Keyboard, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ThemeScope, type ColorScheme } from '@/theme';
@@ -11,11 +21,40 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** By overlay id, from bottom to top. */
+type Layers = Record<string, OverlayProps>;
+
+const SetLayersContext = createContext<Dispatch<SetStateAction<Layers>> | null>(null);
+
 /**
- * A transparent full-screen Modal, shown while mounted. It has no native transition, because iOS
- * refuses to present a modal while another is animating out.
+ * A transparent full-screen layer, shown while mounted. Nested overlays share one Modal: when two
+ * nested Modals unmount together, iOS can leave the outer one presented, which blocks all touches.
  */
-export function Overlay({ onClose, scheme, children }: OverlayProps): ReactElement {
+export function Overlay(props: OverlayProps): ReactElement {
+  const isNested = useContext(SetLayersContext) !== null;
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return isNested ? <NestedOverlay {...props} /> : <ModalOverlay {...props} />;
+}
+
+function NestedOverlay(props: OverlayProps): null {
+  const id = useId();
+  const setLayers = useContext(SetLayersContext);
+  useLayoutEffect(
+    () => setLayers?.((layers) => ({ ...layers, [id]: props })),
+    [setLayers, id, props],
+  );
+  useLayoutEffect(
+    () => () => setLayers?.(({ [id]: _removedLayer, ...otherLayers }) => otherLayers),
+    [setLayers, id],
+  );
+  return null;
+}
+
+/** Has no native transition, because iOS refuses to present a modal while another animates out. */
+function ModalOverlay(props: OverlayProps): ReactElement {
+  const [nestedLayers, setNestedLayers] = useState<Layers>({});
+  const topLayer = Object.values(nestedLayers).at(-1) ?? props;
   return (
     <Modal
       transparent
@@ -23,10 +62,21 @@ export function Overlay({ onClose, scheme, children }: OverlayProps): ReactEleme
       navigationBarTranslucent
       animationType="none"
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={() => onClose()}
+      onRequestClose={() => topLayer.onClose()}
     >
-      <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>
-        <ThemeScope scheme={scheme}>{children}</ThemeScope>
+      <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={topLayer.onClose}>
+        <SetLayersContext value={setNestedLayers}>
+          {Object.entries({ base: props, ...nestedLayers }).map(([id, layer]) => (
+            <View
+              key={id}
+              collapsable={false}
+              aria-hidden={layer !== topLayer}
+              className="absolute inset-0"
+            >
+              <ThemeScope scheme={layer.scheme ?? props.scheme}>{layer.children}</ThemeScope>
+            </View>
+          ))}
+        </SetLayersContext>
       </GestureHandlerRootView>
     </Modal>
   );
