@@ -67,5 +67,6 @@ export function ScreenList<Item>({
   ...props
 }: ScreenListProps<Item>): ReactElement {
   const scrollProps = useScrollProps(onRefresh, hasGap ? CONTENT_GAP : 0);
-  return <FlatList {...scrollProps} {...props} />;
+  // On Android, clipping a row dismisses the Modal that it opened, as when the keyboard covers it.
+  return <FlatList removeClippedSubviews={false} {...scrollProps} {...props} />;
 }

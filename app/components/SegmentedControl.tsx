@@ -30,6 +30,8 @@ interface SegmentedControlProps<Value> {
   /** `tab` switches views; `radio` chooses a value. */
   role?: 'radio' | 'tab';
   isDisabled?: boolean;
+  /** Required in a row, where Yoga would give growing segments the row's whole width. */
+  isContentSized?: boolean;
   className?: string;
 }
 
@@ -40,6 +42,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
   role = 'radio',
   isDisabled = false,
+  isContentSized = false,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
   const isLargeText = useIsLargeText();
@@ -64,7 +67,7 @@ export function SegmentedControl<Value extends string>({
             aria-selected={role === 'tab' ? isSelected : undefined}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            className="min-w-12 shrink grow py-1"
+            className={clsx('min-w-12 shrink py-1', !isContentSized && 'grow')}
           >
             <View
               className={clsx(

@@ -29,6 +29,8 @@ export function Text({
         { color: colors[color ?? defaultColor], fontVariant: ['tabular-nums'] },
         weight && { fontWeight: fontWeights[weight] },
         style,
+        // iOS shrinks the font to 4 pt if pixel rounding leaves the frame below a fixed lineHeight.
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
       ]}
       {...props}
     />

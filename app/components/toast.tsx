@@ -43,7 +43,6 @@ const toastConfig: ToastConfig = {
   error: createRenderer({ tone: 'red', icon: 'alert-circle-outline' }),
 };
 
-/** Mounted once by the app, and again inside an opaque Overlay that shows toasts of its own. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : 180;
