@@ -23,7 +23,7 @@ interface ThemeContextValue {
 
 const ThemeContext = createContext<ThemeContextValue | null>(null);
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactElement | null {
+export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const [storedAppearance, setAppearance] = useStoredValue<Appearance>('appearance');
   const appearance = storedAppearance ?? 'system';
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -33,12 +33,11 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   // The keyboard, the date picker and the share sheet take their colors from the native setting.
   useEffect(() => nativeColorScheme.set(appearance), [appearance]);
 
-  if (storedAppearance === undefined) return null;
   return (
     <ThemeContext.Provider value={value}>
       <ThemeScope scheme={scheme}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <View className="flex-1 bg-page">{children}</View>
+        <View className="flex-1 bg-page">{storedAppearance !== undefined && children}</View>
       </ThemeScope>
     </ThemeContext.Provider>
   );
