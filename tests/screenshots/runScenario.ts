@@ -19,6 +19,8 @@ export interface Scenario {
   stackOptions?: StackOptions;
   /** The HTTP error statuses that the scenario provokes; the browser logs each as an error. */
   expectedStatuses?: number[];
+  /** Matches the console errors of a crash that the scenario provokes. */
+  expectedError?: RegExp;
   run: (app: AppDriver) => Promise<void>;
 }
 
@@ -34,13 +36,17 @@ const ACTION_TIMEOUT_MS = 60_000;
 // Chromium itself logs these when a scenario cuts the network.
 const NETWORK_FAILURE = /^Failed to load resource: net::ERR_|^WebSocket connection to .* failed/;
 
-function collectConsoleErrors(page: Page, expectedStatuses: number[] = []): string[] {
+function collectConsoleErrors(
+  page: Page,
+  { expectedStatuses = [], expectedError }: Scenario,
+): string[] {
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {
     const text = message.text();
     const isExpected =
       NETWORK_FAILURE.test(text) ||
+      expectedError?.test(text) ||
       expectedStatuses.some((status) => text.includes(`responded with a status of ${status}`));
     if (message.type() === 'error' && !isExpected) errors.push(text);
   });
@@ -80,7 +86,7 @@ export async function runScenario({
     app: { bundleDirectory },
   });
   const page = await openPage(browser, variants[0]);
-  const errors = collectConsoleErrors(page, scenario.expectedStatuses);
+  const errors = collectConsoleErrors(page, scenario);
   try {
     if (scenario.hasSampleWalks ?? true) await loadSampleWalks(stack);
     await page.goto(preview.url);
