@@ -46,7 +46,7 @@ describe('filters', () => {
     await renderRunner();
     await pressControl('Search');
     await searchUnits('10');
-    act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
     expect(screen.queryByLabelText('OK')).toBeNull();
   });
 
