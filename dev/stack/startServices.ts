@@ -1,13 +1,13 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import getPort from 'get-port';
 import retry from 'p-retry';
 import type { QueryResultRow } from 'pg';
 import { stringify } from 'smol-toml';
 
 import type { Schemas } from '../../app/api/types';
 import { sampleFacilities, startFmsSimulators, type FmsSimulators } from '../fms';
+import { findFreePort } from '../http/findFreePort';
 import { LOOPBACK_HOST } from '../http/listen';
 import { startIdentityProvider, type IdentityProvider } from '../identity';
 import { authorizeLogin, signIn } from '../identity/signIn';
@@ -73,7 +73,7 @@ export async function startServices(options: ServiceOptions): Promise<Stack> {
   } = options;
   const { facilities = sampleFacilities, appRedirectUrls = [], pollIntervalSeconds = 60 } = options;
 
-  const backendPort = ports.backend ?? (await getPort({ host: bindHost }));
+  const backendPort = ports.backend ?? (await findFreePort(bindHost));
   const apiUrl = `http://${lanHost}:${backendPort}`;
   const fms = await startFmsSimulators({ facilities, controlPort: ports.fmsControl });
   const mail = await startMailServer({ mailboxPort: ports.mailbox });

@@ -1,9 +1,12 @@
 /** `npm run screenshots`: captures every scenario, and fails on any console error. */
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { execa } from 'execa';
+import mapConcurrently from 'p-map';
+import type { Browser } from 'playwright-core';
 
 import { buildBackend } from '../../dev/stack/backendProcess';
 import { DEV_DIRECTORY } from '../../dev/stack/paths';
@@ -33,24 +36,37 @@ async function buildPreview(): Promise<string> {
   return path.join(DEV_DIRECTORY, 'dist');
 }
 
+async function captureScenario(
+  name: string,
+  browser: Browser,
+  bundleDirectory: string,
+): Promise<void> {
+  const { scenario }: { scenario: Scenario } = await import(
+    path.join(SCENARIO_DIRECTORY, `${name}.ts`)
+  );
+  for (const device of scenario.devices ?? ['phone']) {
+    const variants = VARIANTS.filter(
+      (variant) => variant.device === device && options.variant.includes(variant.name),
+    );
+    if (variants.length === 0) continue;
+    const errors = await runScenario({ name, scenario, variants, browser, bundleDirectory });
+    console.log(
+      [`${errors.length > 0 ? 'FAIL' : 'PASS'} ${name} (${device})`, ...errors].join('\n'),
+    );
+    if (errors.length > 0) process.exitCode = 1;
+  }
+}
+
 async function captureScenarios(): Promise<void> {
   const bundleDirectory = options.bundle ?? (await buildPreview());
-  const selectedVariants = VARIANTS.filter(({ name }) => options.variant.includes(name));
   const browser = await launchChromium();
-  for (const name of options.scenario) {
-    const { scenario }: { scenario: Scenario } = await import(
-      path.join(SCENARIO_DIRECTORY, `${name}.ts`)
-    );
-    for (const device of scenario.devices ?? ['phone']) {
-      const variants = selectedVariants.filter((variant) => variant.device === device);
-      if (variants.length === 0) continue;
-      const errors = await runScenario({ name, scenario, variants, browser, bundleDirectory });
-      console.log(
-        [`${errors.length > 0 ? 'FAIL' : 'PASS'} ${name} (${device})`, ...errors].join('\n'),
-      );
-      if (errors.length > 0) process.exitCode = 1;
-    }
-  }
+  // A scenario keeps a page and a backend busy.
+  const concurrency = Math.ceil(availableParallelism() / 2);
+  await mapConcurrently(
+    options.scenario,
+    (name) => captureScenario(name, browser, bundleDirectory),
+    { concurrency },
+  );
   await browser.close();
 }
 

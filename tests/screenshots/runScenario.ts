@@ -1,8 +1,8 @@
 import path from 'node:path';
 
-import getPort from 'get-port';
 import type { Browser, Page } from 'playwright-core';
 
+import { findFreePort } from '../../dev/http/findFreePort';
 import { LOOPBACK_HOST } from '../../dev/http/listen';
 import { SIGN_IN_PATH } from '../../dev/preview/protocol';
 import { startPreviewServer } from '../../dev/previewServer';
@@ -75,7 +75,7 @@ export async function runScenario({
   browser,
   bundleDirectory,
 }: ScenarioRun): Promise<string[]> {
-  const port = await getPort({ host: LOOPBACK_HOST });
+  const port = await findFreePort();
   const stack = await startStack({
     ...scenario.stackOptions,
     appRedirectUrls: [`http://${LOOPBACK_HOST}:${port}${SIGN_IN_PATH}`],
