@@ -54,8 +54,7 @@ impl Config {
         let text = std::fs::read_to_string(path).with_context(|| {
             format!("LATCHWALK_CONFIG is {path:?}; expected a readable TOML file in UTF-8")
         })?;
-        let file: ConfigFile =
-            toml::from_str(&text).with_context(|| format!("{} is invalid", path.display()))?;
+        let file = parse_file(&text).with_context(|| path.display().to_string())?;
         validation::require_base_url("public_url", &file.public_url)?;
         ensure!(
             !file.app_redirect_urls.is_empty(),
@@ -102,4 +101,21 @@ impl Config {
         url.set_path(&format!("{prefix}{route_path}"));
         url
     }
+}
+
+fn parse_file(text: &str) -> anyhow::Result<ConfigFile> {
+    toml::from_str(text).map_err(|mut error| {
+        let offset = error.span().unwrap_or_default().start;
+        let line_number = 1 + text
+            .bytes()
+            .take(offset)
+            .filter(|byte| *byte == b'\n')
+            .count();
+        // By default the error quotes its line, which may hold a misplaced secret.
+        error.set_input(None);
+        anyhow::anyhow!(
+            "line {line_number}: {}",
+            validation::normalize_whitespace(&error.to_string())
+        )
+    })
 }

@@ -121,6 +121,10 @@ input {
   color: inherit;
 }
 
+input::placeholder {
+  color: var(--field-border);
+}
+
 input[aria-invalid] {
   --field-border: var(--danger);
   --accent: var(--danger);

@@ -149,6 +149,7 @@ fn smtp_url_is_accepted(#[case] url: &str) {
 #[case::no_fms_username("username =", "# username =", "type fmsB needs a username")]
 #[case::poll_interval("seconds = 60", "seconds = 0", "poll_interval_seconds is 0")]
 #[case::secret_in_the_file("SUMMIT_OIDC_SECRET", SECRET, "not the secret itself")]
+#[case::secret_under_an_unknown_key("_env = \"SUMMIT_OIDC_SECRET", &format!(" = \"{SECRET}"), "line 21: unknown field `client_secret`")]
 #[case::two_domains_in_one_entry(r#"["example.com"]"#, r#"["a.com, b.com"]"#, "email_domains has")]
 #[case::id_with_a_space(r#""summit""#, r#""summit ""#, r#"id is "summit ""#)]
 #[case::capitalized_id(r#""summit""#, r#""Summit""#, r#"id is "Summit""#)]
