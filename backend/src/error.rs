@@ -8,8 +8,13 @@ use axum::response::{IntoResponse, Response};
 use crate::models::{ErrorBody, ErrorCode, ErrorDetail};
 
 const INTERNAL_ERROR: (ErrorCode, &str) = (ErrorCode::Internal, "internal server error");
-/// Connection exception, insufficient resources, and operator intervention such as a restart.
-const OUTAGE_SQL_STATE_CLASSES: [&str; 3] = ["08", "53", "57"];
+const OUTAGE_SQL_STATE_PREFIXES: [&str; 5] = [
+    "08",    // connection exception
+    "25P03", // idle_in_transaction_session_timeout
+    "53",    // insufficient resources
+    "55P03", // lock_timeout
+    "57",    // operator intervention, such as a restart
+];
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -77,9 +82,9 @@ fn classify_database_error(error: &sqlx::Error) -> (ErrorCode, &'static str) {
     let is_outage = match error {
         sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
         sqlx::Error::Database(cause) => cause.code().is_some_and(|sql_state| {
-            OUTAGE_SQL_STATE_CLASSES
+            OUTAGE_SQL_STATE_PREFIXES
                 .iter()
-                .any(|class| sql_state.starts_with(class))
+                .any(|prefix| sql_state.starts_with(prefix))
         }),
         _ => false,
     };
