@@ -11,6 +11,7 @@ import { SessionProvider, useSession } from '@/context/SessionContext';
 import { ThemeProvider } from '@/context/ThemeContext';
 import { UserDataProvider } from '@/context/UserDataContext';
 import { SignInScreen } from '@/features/auth/SignInScreen';
+import { UserRefresh } from '@/features/auth/UserRefresh';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/platform/types';
 
@@ -38,6 +39,7 @@ function SessionContent(): ReactElement {
   if (!session) return <SignInScreen />;
   return (
     <UserDataProvider user={session.user} token={session.token} onUnauthenticated={expireSession}>
+      <UserRefresh />
       {/* Inside the provider, so that the outbox keeps sending after a screen has crashed. */}
       <ErrorBoundary>
         <FacilityProvider>

@@ -5,6 +5,7 @@ import {
   deleteSession,
   deleteToken,
   saveSession,
+  saveUser,
   type Session,
 } from '@/features/auth/sessionStorage';
 import { useStoredSession } from '@/features/auth/useStoredSession';
@@ -13,6 +14,8 @@ import { useServices } from './ServicesContext';
 
 interface SessionActions {
   startSession: (grant: Schemas['SessionGrant']) => Promise<void>;
+  /** Replaces the details of the signed-in user. */
+  updateUser: (user: Schemas['User']) => Promise<void>;
   /** Drops the token and keeps the user, so that local work continues. */
   expireSession: () => void;
   endSession: () => Promise<void>;
@@ -33,6 +36,10 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
       async startSession(grant) {
         await saveSession(services, grant);
         setSession({ user: grant.user, status: 'active', token: grant.token });
+      },
+      async updateUser(user) {
+        setSession((current) => current && { ...current, user });
+        await saveUser(services, user);
       },
       expireSession() {
         setSession((current) => current && { user: current.user, status: 'expired', token: null });

@@ -47,8 +47,12 @@ export async function saveSession(
   { user, token }: Pick<Schemas['SessionGrant'], 'user' | 'token'>,
 ): Promise<void> {
   const tokenRecord: TokenRecord = { userId: user.id, token };
-  const userRecord: UserRecord = { apiUrl: services.apiUrl, user };
   await services.secureStore.setItem(TOKEN_KEY, JSON.stringify(tokenRecord));
+  await saveUser(services, user);
+}
+
+export async function saveUser(services: Services, user: Schemas['User']): Promise<void> {
+  const userRecord: UserRecord = { apiUrl: services.apiUrl, user };
   await services.keyValueStore.setItem(USER_KEY, JSON.stringify(userRecord));
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ERROR_MESSAGES } from '@/api/errorMessages';
 import { Banner, Button, type BannerProps } from '@/components';
 
 import type { SignInFailure } from '../signInFlow';
@@ -10,7 +11,7 @@ const failureBanners: Record<SignInFailure, BannerProps> = {
   inactive: {
     tone: 'red',
     icon: 'close-circle-outline',
-    title: 'Your account is inactive or SSO is not enabled',
+    title: ERROR_MESSAGES.account_inactive,
     message: 'Ask your administrator for access.',
   },
   noFacilities: {
@@ -27,7 +28,7 @@ const failureBanners: Record<SignInFailure, BannerProps> = {
   providerUnavailable: {
     tone: 'amber',
     icon: 'time-outline',
-    message: "Your organization's sign-in isn't answering. Try again in a few minutes.",
+    message: ERROR_MESSAGES.provider_unavailable,
   },
   rateLimited: {
     tone: 'amber',
@@ -37,7 +38,7 @@ const failureBanners: Record<SignInFailure, BannerProps> = {
   failed: {
     tone: 'red',
     icon: 'alert-circle-outline',
-    message: "Sign-in didn't finish. Try again.",
+    message: ERROR_MESSAGES.sign_in_failed,
   },
 };
 
