@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useIsLargeText } from './layoutHooks';
+import { TAB_LIST_ROLE } from './tabListRole';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -48,7 +49,7 @@ export function SegmentedControl<Value extends string>({
   const isLargeText = useIsLargeText();
   return (
     <View
-      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      accessibilityRole={role === 'tab' ? TAB_LIST_ROLE : 'radiogroup'}
       aria-label={label}
       className={clsx(
         'max-w-full flex-row rounded-field bg-inset px-1',

@@ -40,6 +40,7 @@ export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { Spinner } from './Spinner';
 export { SwitchRow } from './SwitchRow';
+export { TAB_LIST_ROLE } from './tabListRole';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { StatTile, Tile, TileGrid } from './Tile';

@@ -1,13 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
-import { ContentColumn, Icon, Text, Touchable } from '@/components';
+import { ContentColumn, Icon, TAB_LIST_ROLE, Text, Touchable } from '@/components';
 
 import type { FacilityTabParams } from './routes';
-
-// iOS has no trait for `tab` or `tablist`; VoiceOver calls the children of a `tabbar` tabs.
-const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 const tabIcons = {
   Home: 'home',
@@ -20,7 +17,7 @@ const tabIcons = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
-      <ContentColumn accessibilityRole={TAB_BAR_ROLE} className="flex-row">
+      <ContentColumn accessibilityRole={TAB_LIST_ROLE} className="flex-row">
         {state.routes.map((route, index) => (
           <Tab
             key={route.key}

@@ -35,6 +35,22 @@ it('a SegmentedControl reports its value as the checked radio', () => {
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('High');
 });
 
+it('a SegmentedControl of tabs has the tab bar trait on iOS', () => {
+  const options = [{ value: 'issues', label: 'Issues' }];
+
+  render(
+    <SegmentedControl
+      label="Details"
+      role="tab"
+      options={options}
+      value="issues"
+      onChange={jest.fn()}
+    />,
+  );
+
+  expect(screen.getByLabelText('Details')).toHaveProp('accessibilityRole', 'tabbar');
+});
+
 it('a SwitchRow toggles when its title is pressed', () => {
   const onChange = jest.fn();
   render(<SwitchRow title="Email report" isChecked onChange={onChange} />);
