@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import type { Schemas } from '@/api/types';
 import { Button, ButtonRow } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
+import { UnavailableHint } from '@/features/syncStatus/UnavailableHint';
+import { useUnavailableReason } from '@/features/syncStatus/useUnavailableReason';
 
 import { useTrackedAction, useUnconfirmedOverlocks } from './actionHistory';
-import { useUnavailableReason } from './actionRequests';
 import { ActionStateBanner } from './components/ActionStateBanner';
 import { FollowUpSheet } from './components/FollowUpSheet';
 import { OverlockDialog } from './components/OverlockDialog';
-import { UnavailableHint } from './components/UnavailableHint';
 import { useOverlockFlow } from './useOverlockFlow';
 
 /** The overlock and follow-up buttons of Unit detail, which remounts them for each unit. */

@@ -2,7 +2,8 @@ import type { Schemas } from '@/api/types';
 import { useFacility } from '@/context/FacilityContext';
 import { useServices } from '@/context/ServicesContext';
 import { useUserData } from '@/context/UserDataContext';
-import { useOpenWalk, useSyncStatus } from '@/data';
+import { useOpenWalk } from '@/data';
+import { resolveWalkId } from '@/sync/outbox/startedWalks';
 
 type Action = Schemas['DelinquencyAction'];
 
@@ -13,24 +14,20 @@ interface ActionRequests {
 
 const HAPTIC_PATTERNS = { applied: 'success', pending: 'warning', rejected: 'error' } as const;
 
-/** Returns why no action can be sent now, or null. An action is never queued. */
-export function useUnavailableReason(): string | null {
-  return useSyncStatus(({ isOffline, isSessionExpired }) => {
-    if (isOffline) return 'Needs connection';
-    return isSessionExpired ? 'Needs sign-in' : null;
-  });
-}
-
 /** Each request joins the open walk, and is followed by a pull that refreshes the unit. */
 export function useActionRequests(): ActionRequests {
-  const { api, sync } = useUserData();
+  const { api, database, sync } = useUserData();
   const { haptics } = useServices();
   const openWalk = useOpenWalk(useFacility().id).data;
 
   async function sendAction(post: (walkId?: string) => Promise<Action>): Promise<Action> {
     // The server links an action only to a walk that it has received.
     if (openWalk?.syncState === 'pending') await sync.refresh();
-    const action = await post(openWalk?.id).finally(() => void sync.refresh());
+    // That refresh can join the walk to another one.
+    const walkId = openWalk
+      ? await database.read((sql) => resolveWalkId(sql, openWalk.id))
+      : undefined;
+    const action = await post(walkId).finally(() => void sync.refresh());
     haptics.play(HAPTIC_PATTERNS[action.fmsState]);
     return action;
   }

@@ -2,13 +2,13 @@ import { Children, type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components';
+import { SYNC_STATE_LABELS } from '@/features/syncStatus/syncStateLabels';
 
 import { PhotoViewer } from './components/PhotoViewer';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import type { DisplayPhoto } from './types';
 
 const CELL_CLASS_NAME = 'w-1/4 max-w-24 p-1';
-const SYNC_STATE_SUFFIXES = { pending: ', pending', failed: ', not sent', synced: '' };
 
 interface PhotoStripProps {
   photos: DisplayPhoto[];
@@ -16,6 +16,11 @@ interface PhotoStripProps {
   onDelete?: (photos: DisplayPhoto[]) => Promise<void>;
   /** Square tiles that precede the photos. */
   children?: ReactNode;
+}
+
+function formatPhotoLabel({ syncState = 'synced' }: DisplayPhoto, index: number): string {
+  const stateLabel = SYNC_STATE_LABELS[syncState]?.toLowerCase();
+  return [`Photo ${index + 1}`, stateLabel].filter(Boolean).join(', ');
 }
 
 /** Wrapping thumbnails that open the full-screen viewer. */
@@ -28,7 +33,7 @@ export function PhotoStrip({ children, ...viewerProps }: PhotoStripProps): React
       {viewerProps.photos.map((photo, index) => (
         <Touchable
           key={photo.id}
-          aria-label={`Photo ${index + 1}${SYNC_STATE_SUFFIXES[photo.syncState ?? 'synced']}`}
+          aria-label={formatPhotoLabel(photo, index)}
           onPress={() => setOpenIndex(index)}
           className={CELL_CLASS_NAME}
         >

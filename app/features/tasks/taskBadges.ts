@@ -1,12 +1,11 @@
 import type { BadgeProps } from '@/components';
 import type { LocalTask } from '@/data';
+import { SYNC_STATE_LABELS } from '@/features/syncStatus/syncStateLabels';
 import { statusTones } from '@/theme';
 import type { CalendarDate } from '@/utils/dates';
 
 import { formatDueDate, PRIORITY_LABELS } from './taskLabels';
 import { isOverdue } from './taskList';
-
-const SYNC_STATE_DESCRIPTIONS = { pending: 'pending', failed: 'not sent', synced: null };
 
 export function getPriorityBadge({ priority }: LocalTask): BadgeProps {
   return { label: PRIORITY_LABELS[priority], tone: statusTones[priority] };
@@ -27,7 +26,7 @@ export function describeBadges(task: LocalTask, today: CalendarDate): string {
     `${PRIORITY_LABELS[task.priority]} priority`,
     isOverdue(task, today) && 'overdue',
     getDueBadge(task, today)?.label,
-    SYNC_STATE_DESCRIPTIONS[task.syncState],
+    SYNC_STATE_LABELS[task.syncState]?.toLowerCase(),
   ]
     .filter(Boolean)
     .join(', ');

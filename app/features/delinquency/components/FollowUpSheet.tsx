@@ -6,12 +6,14 @@ import { useServices } from '@/context/ServicesContext';
 import { useDraft } from '@/data';
 import { NoteField } from '@/features/notes/NoteField';
 import { getNoteLengthError } from '@/features/notes/noteRules';
+import { UnavailableHint } from '@/features/syncStatus/UnavailableHint';
+import { useUnavailableReason } from '@/features/syncStatus/useUnavailableReason';
 import { formatDaysLate } from '@/features/units/unitLabels';
 import { useDraftForm } from '@/hooks/useDraftForm';
 
 import { useActionHistory } from '../actionHistory';
 import { ACTION_TYPE_LABELS } from '../actionLabels';
-import { useActionRequests, useUnavailableReason } from '../actionRequests';
+import { useActionRequests } from '../actionRequests';
 import {
   cleanValues,
   FOLLOW_UP_TYPES,
@@ -21,7 +23,6 @@ import {
   OUTCOME_SUGGESTIONS,
 } from '../followUpForm';
 import { OutcomeField } from './OutcomeField';
-import { UnavailableHint } from './UnavailableHint';
 
 const TYPE_OPTIONS = FOLLOW_UP_TYPES.map((value) => ({ value, label: ACTION_TYPE_LABELS[value] }));
 

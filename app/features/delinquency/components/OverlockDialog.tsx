@@ -4,11 +4,11 @@ import type { Schemas } from '@/api/types';
 import { ConfirmDialog, FieldError } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
 import { useGroups } from '@/data';
+import { UnavailableHint } from '@/features/syncStatus/UnavailableHint';
+import { useUnavailableReason } from '@/features/syncStatus/useUnavailableReason';
 import { formatDaysLate, formatUnitLocation } from '@/features/units/unitLabels';
 
-import { useUnavailableReason } from '../actionRequests';
 import type { OverlockFlow } from '../useOverlockFlow';
-import { UnavailableHint } from './UnavailableHint';
 
 function formatPaymentState({ status, delinquent, daysPastDue }: Schemas['Unit']): string | null {
   if (delinquent) return formatDaysLate(daysPastDue);

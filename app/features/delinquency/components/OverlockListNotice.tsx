@@ -4,9 +4,8 @@ import { Banner } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
 import { useServices } from '@/context/ServicesContext';
 import { formatStaleFmsWarning } from '@/features/facilities/facilityLabels';
+import { useUnavailableReason } from '@/features/syncStatus/useUnavailableReason';
 import { statusTones } from '@/theme';
-
-import { useUnavailableReason } from '../actionRequests';
 
 /** Says why the list's buttons are disabled, or else that its data is old. */
 export function OverlockListNotice(): ReactElement | null {

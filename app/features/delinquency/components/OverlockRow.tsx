@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Badge, Button, Text, Touchable, useIsLargeText } from '@/components';
+import { useUnavailableReason } from '@/features/syncStatus/useUnavailableReason';
 import { formatDaysLate, formatUnitSize, hasLongNumber } from '@/features/units/unitLabels';
 import { statusTones } from '@/theme';
 
 import { FMS_STATE_LABELS } from '../actionLabels';
-import { useUnavailableReason } from '../actionRequests';
 
 interface OverlockRowProps {
   unit: Schemas['Unit'];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useSyncStatus } from '@/data';
+import { useUnavailableReason } from '@/features/syncStatus/useUnavailableReason';
 
 import { useEmailReport } from '../useEmailReport';
 import { RecipientsSheet } from './RecipientsSheet';
@@ -17,13 +17,13 @@ export function EmailReportSheet({
   onClose,
 }: EmailReportSheetProps): ReactElement {
   const emailReport = useEmailReport(walkId);
-  const isOffline = useSyncStatus((status) => status.isOffline);
+  const unavailableReason = useUnavailableReason();
   return (
     <RecipientsSheet
       title="Email report"
       subtitle="Who should get it?"
-      submitLabel={isOffline ? 'Needs connection' : 'Send report'}
-      isSubmitDisabled={isOffline}
+      submitLabel={unavailableReason ?? 'Send report'}
+      isSubmitDisabled={unavailableReason !== null}
       initialText={initialRecipients.join(', ')}
       onSubmit={emailReport}
       onClose={onClose}

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errorMessages';
-import { Button, ButtonRow, FooterBar, Icon, showToast, Text } from '@/components';
+import { Button, ButtonRow, FooterBar, showToast } from '@/components';
 import { useServices } from '@/context/ServicesContext';
 import { useUserData } from '@/context/UserDataContext';
-import { useSyncStatus } from '@/data';
+import { UnavailableHint } from '@/features/syncStatus/UnavailableHint';
+import { useUnavailableReason } from '@/features/syncStatus/useUnavailableReason';
 
 import { useEmailReport } from '../useEmailReport';
 import { EmailReportSheet } from './EmailReportSheet';
@@ -21,7 +21,8 @@ interface ReportActionsProps {
 export function ReportActions({ walkId, isSynced, recipients }: ReportActionsProps): ReactElement {
   const { api } = useUserData();
   const { pdf } = useServices();
-  const isDisabled = useSyncStatus((status) => status.isOffline) || !isSynced;
+  const unavailableReason = useUnavailableReason() ?? (isSynced ? null : 'Needs connection');
+  const isDisabled = unavailableReason !== null;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const email = useMutation({
@@ -40,12 +41,7 @@ export function ReportActions({ walkId, isSynced, recipients }: ReportActionsPro
 
   return (
     <FooterBar>
-      {isDisabled && (
-        <View className="flex-row items-center justify-center gap-1.5">
-          <Icon name="cloud-offline-outline" size={16} color="muted" />
-          <Text variant="secondary">Needs connection</Text>
-        </View>
-      )}
+      {isDisabled && <UnavailableHint reason={unavailableReason} />}
       <ButtonRow>
         <Button
           label="Email now"

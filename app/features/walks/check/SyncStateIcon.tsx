@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components';
+import { SYNC_STATE_LABELS } from '@/features/syncStatus/syncStateLabels';
 import { statusTones } from '@/theme';
 
 import type { CurrentCheck } from './useCheckEditor';
-
-export const SYNC_STATE_LABELS = { pending: 'Pending', failed: 'Not sent', synced: undefined };
 
 export function SyncStateIcon({ syncState }: Pick<CurrentCheck, 'syncState'>): ReactElement | null {
   if (!syncState || syncState === 'synced') return null;

@@ -2,12 +2,13 @@ import { memo, type ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { useUnitAttachmentCounts } from '@/data';
+import { SYNC_STATE_LABELS } from '@/features/syncStatus/syncStateLabels';
 import type { RowMetrics } from '@/features/units/list/listLayout';
 import { UnitRow } from '@/features/units/list/UnitRow';
 import { CHECK_RESULT_LABELS } from '@/features/units/unitLabels';
 import { formatCount } from '@/utils/plural';
 
-import { SYNC_STATE_LABELS, SyncStateIcon } from '../check/SyncStateIcon';
+import { SyncStateIcon } from '../check/SyncStateIcon';
 import { useCurrentCheck } from '../check/useCheckEditor';
 import { listFindings } from '../issues';
 import { CheckButton } from './CheckButton';
