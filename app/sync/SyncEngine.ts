@@ -49,6 +49,7 @@ export class SyncEngine {
     this.watchServer();
     this.puller.markFacilityListStale();
     void this.refresh();
+    if (token !== null) void this.context.onDataChange({ topics: ['responses'] });
   }
 
   /** Downloads the facility and keeps it current. */
@@ -62,6 +63,7 @@ export class SyncEngine {
   /** Sends the pending items, then pulls. Does not wait for uploads, and never rejects. */
   async refresh(): Promise<void> {
     this.markVisibleDataStale();
+    this.loops.pull.clearTimers();
     await this.loops.replay.run();
     await this.loops.pull.run();
   }
@@ -128,7 +130,8 @@ export class SyncEngine {
 
   /** The hint can be wrong either way, so both values lead to a request, which decides. */
   private handleNetworkHint(isConnected: boolean): void {
-    if (!isConnected) this.context.store.setState({ isOffline: true });
+    if (isConnected) this.watchServer();
+    else this.context.store.setState({ isOffline: true });
     void this.refresh();
   }
 

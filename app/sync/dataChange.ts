@@ -1,7 +1,7 @@
 import type { LocalOperation } from './outbox/types';
 
 /** The first element of every query key. */
-export const DATA_TOPICS = [
+const DATA_TOPICS = [
   'facilities',
   'pullState',
   'units',

@@ -13,6 +13,8 @@ export interface RetryLoop {
   run(): Promise<void>;
   /** Runs after `delayMs`, unless a run is already scheduled by this method. */
   schedule(delayMs: number): void;
+  /** Cancels a scheduled run or retry; the caller must run the loop later. */
+  clearTimers(): void;
   isRunning(): boolean;
   /** Resolves once the current run has ended; no other follows. */
   stop(): Promise<void>;
@@ -63,6 +65,7 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
     schedule(delayMs) {
       if (!isStopped) scheduleTimer ??= setTimeout(run, delayMs);
     },
+    clearTimers,
     isRunning: () => currentRun !== undefined,
     async stop() {
       isStopped = true;

@@ -46,6 +46,13 @@ it('revalidates when the network returns', async () => {
   await waitFor(() => expect(getValue()).toMatchObject({ data: { name: 'Renamed' }, error: null }));
 });
 
+it('revalidates after a new sign-in', async () => {
+  const { api, sync, getValue } = await storeResponse();
+  api.user.name = 'Renamed';
+  await actAndFlush(() => sync.setToken('new-token'));
+  await waitFor(() => expect(getValue().data).toMatchObject({ name: 'Renamed' }));
+});
+
 it('forgets the response when the permissions change', async () => {
   const { api, sync, getValue } = await storeResponse();
   api.setRoute('get', '/me', () => buildErrorResponse(403, 'permission_denied'));

@@ -37,7 +37,7 @@ function getGroupKey(entry: OutboxEntry, failedTaskIds: ReadonlySet<string | nul
     : `entry/${entry.id}`;
 }
 
-export function groupFailures(failed: readonly OutboxEntry[]): FailureGroup[] {
+function groupFailures(failed: readonly OutboxEntry[]): FailureGroup[] {
   const failedTaskIds = new Set(
     failed.filter(({ kind }) => kind === 'task.create').map((entry) => entry.taskId),
   );

@@ -13,7 +13,7 @@ const UNIT_PAGE_SIZE = 50;
 const CONCURRENT_GROUP_COUNT = 4;
 const MAX_GROUP_ATTEMPTS = 3;
 /** Readers reload the whole facility, so a long download publishes its progress only this often. */
-const PUBLISH_INTERVAL_MS = 1_000;
+const PUBLISH_INTERVAL_MS = 2_000;
 const UNITS_CHANGE: DataChange = { topics: ['units', 'checks'] };
 
 /** Splits `groups` into those before the anchor, the anchor's own and the later ones. */
@@ -108,15 +108,20 @@ export async function pullUnits(context: SyncContext, facilityId: string): Promi
   );
   if (staleGroupIds.length + deletedGroupCount === 0) return;
 
-  let publishedAt = performance.now();
+  let nextPublishTime = performance.now() + PUBLISH_INTERVAL_MS;
+  async function publishProgress(): Promise<void> {
+    if (performance.now() < nextPublishTime) return;
+    nextPublishTime = Infinity;
+    await context.onDataChange(UNITS_CHANGE);
+    nextPublishTime = performance.now() + PUBLISH_INTERVAL_MS;
+  }
+
   try {
     for (const phase of splitAtAnchor(groups, await scrollAnchors.load(facilityId))) {
       const staleGroups = phase.filter(({ id }) => staleGroupIds.includes(id));
       await runConcurrently(staleGroups, async (group) => {
         await pullGroup(context, group);
-        if (performance.now() - publishedAt < PUBLISH_INTERVAL_MS) return;
-        publishedAt = performance.now();
-        await context.onDataChange(UNITS_CHANGE);
+        await publishProgress();
       });
     }
   } finally {

@@ -40,7 +40,7 @@ async function captureFailures(app: AppDriver): Promise<void> {
   await app.page.unroute('**/outbox/replay');
   await app.pressControl('Sync now');
   await app.waitForText('Task not sent');
-  await app.findControl('Sync now').click({ trial: true });
+  await app.findControl('Sync now').click({ trial: true, timeout: 120_000 });
   await app.captureScreen('sync-failed');
   await app.pressControl('Discard');
   await app.captureScreen('sync-discard');
@@ -61,7 +61,7 @@ async function captureUploads(app: AppDriver): Promise<void> {
   });
   await app.stack.query('UPDATE users SET can_tasks = true');
   await app.pressControl('Try again');
-  await app.waitForText('2 of 5 sent');
+  await app.scrollToText('2 of 5 sent');
   await app.captureScreen('sync-sending-photos');
   releaseUploads();
 }

@@ -13,7 +13,7 @@ const LISTED_GROUP_COUNT = 30;
 export function FailureSection({ failureGroups, names }: OutboxOverview): ReactElement | null {
   const { sync } = useUserData();
   if (failureGroups.length === 0) return null;
-  const retryableGroups = failureGroups.filter((group) => !group.canSaveAsSeparateWalk);
+  const retryableGroups = failureGroups.filter((group) => group.canRetry);
   const unlistedCount = failureGroups.length - LISTED_GROUP_COUNT;
 
   function retryAllGroups(): void {

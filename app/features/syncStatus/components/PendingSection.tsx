@@ -14,8 +14,9 @@ const MAX_SUBTITLE_LENGTH = 60;
 export function PendingSection({ pendingEntries, names }: OutboxOverview): ReactElement | null {
   const formatFacilityTimestamp = useFacilityTimestamp();
   const uploadingItemIds = useSyncStatus((status) => status.uploadingItemIds);
-  const unlistedCount = useSyncStatus((status) => status.pendingCount) - pendingEntries.length;
-  if (pendingEntries.length === 0) return null;
+  const pendingCount = useSyncStatus((status) => status.pendingCount);
+  const unlistedCount = pendingCount - pendingEntries.length;
+  if (pendingCount === 0 || pendingEntries.length === 0) return null;
   return (
     <>
       <SectionTitle title="Pending" />
