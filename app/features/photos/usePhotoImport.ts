@@ -42,11 +42,12 @@ function getTargetKey({ owner, draftKey }: PhotoTarget): string {
   return draftKey ?? getOwnerKey(owner);
 }
 
-export function useIsImporting(target: PhotoTarget): boolean {
+/** Without `target`, covers every import. */
+export function useIsImporting(target?: PhotoTarget): boolean {
   const importCount = useIsMutating({
     mutationKey: MUTATION_KEY,
     predicate: ({ state }) =>
-      getTargetKey((state.variables as ImportRequest).target) === getTargetKey(target),
+      !target || getTargetKey((state.variables as ImportRequest).target) === getTargetKey(target),
   });
   return importCount > 0;
 }

@@ -61,6 +61,30 @@ it('reports a camera that does not start', async () => {
   expect(await screen.findByText("The camera didn't start")).toBeOnTheScreen();
 });
 
+describe('Done during a capture', () => {
+  async function pressDoneDuringCapture() {
+    const { camera } = (await renderTaskDetail()).services;
+    const uri = await camera.takePicture();
+    let finishCapture = () => {};
+    camera.takePicture = () => new Promise((resolve) => (finishCapture = () => resolve(uri)));
+    await pressControl('Open camera');
+    await pressButton('Take photo');
+    await pressControl('Done');
+    return finishCapture;
+  }
+
+  it('keeps the camera mounted', async () => {
+    await pressDoneDuringCapture();
+    expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
+  });
+
+  it('returns with the photo once it is captured', async () => {
+    const finishCapture = await pressDoneDuringCapture();
+    finishCapture();
+    expect(await screen.findByText('1 of 10')).toBeOnTheScreen();
+  });
+});
+
 describe('a capture that never settles', () => {
   beforeEach(async () => {
     const app = await renderTaskDetail();

@@ -1,6 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { getAppliedOperations, renderTaskDetail } from '@tests/support/taskSteps';
 import { pressControl } from '@tests/support/walkSteps';
+import { Modal } from 'react-native';
+
+import { showToast } from '@/components';
 
 async function deletePhoto(label: string) {
   await pressControl(label);
@@ -13,6 +16,13 @@ it('steps from the pressed photo to the next', async () => {
   await pressControl('Photo 2');
   await pressControl('Next photo');
   expect(screen.getByText('Photo 3 of 3')).toBeOnTheScreen();
+});
+
+it('shows a toast in its own layer', async () => {
+  await renderTaskDetail(1);
+  await pressControl('Photo 1');
+  act(() => showToast('Storage is full', 'error'));
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Storage is full')).toBeOnTheScreen();
 });
 
 it('reads an uploaded photo with the token in a header, not in the URL', async () => {

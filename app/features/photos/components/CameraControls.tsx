@@ -15,10 +15,16 @@ import { PhotoViewer } from './PhotoViewer';
 interface CameraControlsProps {
   target: PhotoTarget;
   isReady: boolean;
+  isCapturing: boolean;
   onCapture: () => void;
 }
 
-export function CameraControls({ target, isReady, onCapture }: CameraControlsProps): ReactElement {
+export function CameraControls({
+  target,
+  isReady,
+  isCapturing,
+  onCapture,
+}: CameraControlsProps): ReactElement {
   const navigation = useNavigation();
   const { photos = [], deletePhotos } = usePhotoList(target);
   const isImporting = useIsImporting(target);
@@ -50,7 +56,7 @@ export function CameraControls({ target, isReady, onCapture }: CameraControlsPro
           )}
         >
           <View className="flex-1 items-center justify-center rounded-full bg-white">
-            {isImporting && <Spinner color="page" label="Adding photo" />}
+            {(isCapturing || isImporting) && <Spinner color="page" label="Adding photo" />}
           </View>
         </Touchable>
         <View className="flex-1 items-end">

@@ -5,7 +5,15 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
-import { ContentColumn, Header, IconButton, Overlay, Screen, useAnnouncement } from '@/components';
+import {
+  ContentColumn,
+  Header,
+  IconButton,
+  Overlay,
+  Screen,
+  ToastHost,
+  useAnnouncement,
+} from '@/components';
 
 import type { DisplayPhoto } from '../types';
 import { DeletePhotoButton } from './DeletePhotoButton';
@@ -97,6 +105,8 @@ export function PhotoViewer({
           </ContentColumn>
         </View>
       </Screen>
+      {/* The app's own host is behind this opaque layer. */}
+      <ToastHost />
     </Overlay>
   );
 }

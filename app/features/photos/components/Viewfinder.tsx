@@ -9,6 +9,7 @@ import { useServices } from '@/context/ServicesContext';
 import { formatPhotoCount } from '../photoRules';
 import type { PhotoTarget } from '../types';
 import { useCameraSession } from '../useCameraSession';
+import { useDeferredRemoval } from '../useDeferredRemoval';
 import { useLibraryPicker } from '../useLibraryPicker';
 import { usePhotoImport } from '../usePhotoImport';
 import { usePhotoList } from '../usePhotoList';
@@ -26,6 +27,9 @@ export function Viewfinder({ target }: { target: PhotoTarget }): ReactElement {
     haptics.play('light');
     startImport({ facilityId, target, uris: [uri] });
   });
+  const isCapturing = session.status === 'capturing';
+  // Unmounting the preview would cancel the capture and lose the photo.
+  useDeferredRemoval(isCapturing);
 
   const actions = (
     <>
@@ -68,6 +72,7 @@ export function Viewfinder({ target }: { target: PhotoTarget }): ReactElement {
       <CameraControls
         target={target}
         isReady={session.status === 'ready'}
+        isCapturing={isCapturing}
         onCapture={() => void session.capturePhoto()}
       />
       <LibraryDeniedSheet picker={picker} />
