@@ -34,21 +34,26 @@ export function useDraftForm<Values>(
     setIsSubmitting(value);
   }
 
+  function storeValues(): Promise<void> {
+    return saveDraft(latest.current.values);
+  }
+
   function updateValues(changes: Partial<Values>): void {
-    // A keyboard can commit text as the form closes, which would recreate the deleted draft.
-    if (latest.current.isSubmitting) return;
     latest.current.values = { ...latest.current.values, ...changes };
     setValues(latest.current.values);
-    saveDraft(latest.current.values).then(() => setErrorMessage(null), reportError);
+    // A keyboard can commit text as the form closes, which would recreate the deleted draft.
+    if (!latest.current.isSubmitting) storeValues().then(() => setErrorMessage(null), reportError);
   }
 
   function submitForm(save: () => Promise<void>): void {
     if (latest.current.isSubmitting) return;
+    const submittedValues = latest.current.values;
     setSubmitting(true);
     setErrorMessage(null);
     save().catch((error: unknown) => {
       setSubmitting(false);
       reportError(error);
+      if (latest.current.values !== submittedValues) storeValues().catch(reportError);
     });
   }
 

@@ -60,6 +60,21 @@ describe('the follow-up sheet', () => {
     expect(secondBody).toEqual(firstBody);
   });
 
+  it('sends text that was typed during a failed request', async () => {
+    const { api } = await renderUnitDetail('104');
+    const restoreRoute = api.interceptRequests(FOLLOW_UP_PATH, () =>
+      buildErrorResponse(503, 'unavailable'),
+    );
+    await fillFollowUp('No answer');
+    fireEvent.press(screen.getByLabelText('Log follow-up'));
+    fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Call after 5');
+    await screen.findByText(/^The server isn't available/);
+    restoreRoute();
+    await pressControl('Log follow-up');
+    await screen.findByText(CONFIRMED_TITLE);
+    expect(getRequestBodies(api, FOLLOW_UP_PATH)[1]).toMatchObject({ note: 'Call after 5' });
+  });
+
   it.each([
     ['applied', CONFIRMED_TITLE, ''],
     ['pending', 'Follow-up sent for 104.', ''],
