@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, type ReactElement, useEffect } from 'react';
 
 import { App } from '@/App';
 import { createServices } from '@/platform/createServices';
@@ -7,5 +7,10 @@ import { lockPhoneToPortrait } from '@/platform/orientation';
 
 const services = createServices();
 
-lockPhoneToPortrait();
-registerRootComponent(() => createElement(App, { services }));
+function Root(): ReactElement {
+  // On Android the lock belongs to the activity, and a new one does not run this module again.
+  useEffect(() => lockPhoneToPortrait(), []);
+  return createElement(App, { services });
+}
+
+registerRootComponent(Root);

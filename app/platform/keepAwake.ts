@@ -1,12 +1,13 @@
-import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { KeepAwakeService } from './types';
 
+const TAG = 'latchwalk';
+
 export const keepAwake: KeepAwakeService = {
   activate() {
-    const tag = randomUUID();
-    const activation = activateKeepAwakeAsync(tag);
-    return () => void activation.then(() => deactivateKeepAwake(tag));
+    // Android keeps the tag of a destroyed activity, and sets no window flag while it has one.
+    const activation = deactivateKeepAwake(TAG).then(() => activateKeepAwakeAsync(TAG));
+    return () => void activation.then(() => deactivateKeepAwake(TAG));
   },
 };
