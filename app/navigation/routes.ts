@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { Schemas } from '@/api/types';
+import type { TaskPrefill } from '@/features/tasks/taskForm';
 import type { UnitSequence } from '@/features/units/unitSequence';
 
 export type FacilityTabParams = {
@@ -19,12 +20,12 @@ export type RootStackParams = {
   SyncStatus: undefined;
   FacilityTabs: NavigatorScreenParams<FacilityTabParams> | undefined;
   StartWalk: undefined;
-  WalkRunner: { unitId?: string; filter?: 'hasIssue' | 'unchecked' } | undefined;
+  WalkRunner: { unitId?: string; hasIssue?: boolean } | undefined;
   WalkSummary: { startsNewWalk?: boolean } | undefined;
   UnitDetail: { unitId: string; sequence?: UnitSequence };
   NoteEditor: { owner: Schemas['Owner']; ownerLabel: string };
   Camera: { owner: Schemas['Owner']; ownerLabel: string; draftKey?: string };
-  TaskForm: { unitId?: string; title?: string; description?: string } | undefined;
+  TaskForm: TaskPrefill | undefined;
   TaskDetail: { taskId: string };
   Overlocks: undefined;
   CompletedWalk: { walkId: string; unitId?: string };

@@ -4,7 +4,7 @@ import { Header, Screen } from '@/components';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { NoteForm } from './components/NoteForm';
-import { useNoteDraft } from './useNoteForm';
+import { useNoteDraft } from './noteDrafts';
 
 export function NoteEditorScreen({
   route,

@@ -7,7 +7,7 @@ import { useNotes } from '@/data';
 import { cleanText } from '@/utils/text';
 
 import { NoteItem } from './components/NoteItem';
-import { useNoteDraft } from './useNoteForm';
+import { useNoteDraft } from './noteDrafts';
 
 interface NotesCardProps {
   owner: Schemas['Owner'];

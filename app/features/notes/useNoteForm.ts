@@ -1,17 +1,12 @@
 import type { Schemas } from '@/api/types';
 import { useFacility } from '@/context/FacilityContext';
 import { useServices } from '@/context/ServicesContext';
-import { type OutboxOperation, useDraft, useEnqueue } from '@/data';
+import { type OutboxOperation, useEnqueue } from '@/data';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { getOwnerKey } from '@/utils/owners';
 import { cleanText } from '@/utils/text';
 
+import { getNoteDraftKey, type NoteDraft } from './noteDrafts';
 import { getNoteLengthError } from './noteRules';
-
-export interface NoteDraft {
-  noteId: string;
-  text: string;
-}
 
 export interface NoteFormState {
   text: string;
@@ -22,20 +17,11 @@ export interface NoteFormState {
   submitNote(operations: OutboxOperation[], onSaved: () => void): void;
 }
 
-function getDraftKey(owner: Schemas['Owner']): string {
-  return `note:${getOwnerKey(owner)}`;
-}
-
-/** Undefined while loading, and null if there is none. */
-export function useNoteDraft(owner: Schemas['Owner']): NoteDraft | null | undefined {
-  return useDraft<NoteDraft>(getDraftKey(owner)).draft;
-}
-
 export function useNoteForm(owner: Schemas['Owner'], draft: NoteDraft | null): NoteFormState {
   const { crypto } = useServices();
   const facility = useFacility();
   const enqueue = useEnqueue();
-  const draftKey = getDraftKey(owner);
+  const draftKey = getNoteDraftKey(owner);
   const { values, updateValues, submitForm, ...status } = useDraftForm(
     draftKey,
     () => draft ?? { noteId: crypto.createUuid(), text: '' },

@@ -5,6 +5,7 @@ import { Card, LinkButton, Text } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
 
 import { TaskRow } from './components/TaskRow';
+import type { TaskPrefill } from './taskForm';
 import { useToday, useUnitTasks } from './taskHooks';
 
 const MAX_COMPLETE_ROW_COUNT = 2;
@@ -12,7 +13,7 @@ const MAX_COMPLETE_ROW_COUNT = 2;
 interface UnitTasksCardProps {
   unitId: string;
   /** The text of a task for the unit's current issue. */
-  prefill?: { title: string; description: string };
+  prefill?: TaskPrefill;
 }
 
 export function UnitTasksCard({ unitId, prefill }: UnitTasksCardProps): ReactElement | null {

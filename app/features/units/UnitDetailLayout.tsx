@@ -13,8 +13,8 @@ import { useFacility } from '@/context/FacilityContext';
 import { useUserData } from '@/context/UserDataContext';
 import { useGroups } from '@/data';
 import { UnitActionHistoryCard } from '@/features/delinquency/UnitActionHistoryCard';
+import type { TaskPrefill } from '@/features/tasks/taskForm';
 import { UnitTasksCard } from '@/features/tasks/UnitTasksCard';
-import type { TaskPrefill } from '@/features/walks/issues';
 
 import { FmsFactsCard } from './detail/FmsFactsCard';
 import { LastWalkIssueCard } from './detail/LastWalkIssueCard';

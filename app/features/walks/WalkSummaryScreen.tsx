@@ -6,6 +6,7 @@ import { useFacility } from '@/context/FacilityContext';
 import { useServices } from '@/context/ServicesContext';
 import { useUserData } from '@/context/UserDataContext';
 import { useOpenWalk, useWalkChecks } from '@/data';
+import { useNoteDraftOwnerKeys } from '@/features/notes/noteDrafts';
 import { FallbackScreen } from '@/features/units/FallbackScreen';
 import { IncompleteDownloadBanner } from '@/features/units/IncompleteDownloadBanner';
 import { useFacilityUnits } from '@/features/units/useFacilityUnits';
@@ -34,12 +35,14 @@ export function WalkSummaryScreen({
   const [completingWalk, setCompletingWalk] = useState<Schemas['Walk']>();
   const walk = openWalk === null && completingWalk ? completingWalk : openWalk;
   const checks = useWalkChecks(walk?.id).data;
+  const draftOwnerKeys = useNoteDraftOwnerKeys();
 
   if (walk === null) return <NoOpenWalk title={TITLE} />;
   if (!walk || !facilityUnits || !checks) return <FallbackScreen title={TITLE} />;
 
   const units = getUnitsInScope(walk, facilityUnits.units);
   const uncheckedUnits = units.filter((unit) => getUnitResult(walk, checks, unit) === 'unchecked');
+  const draftUnits = units.filter((unit) => draftOwnerKeys.has(unit.id));
   const { checkedCount, issueCount } = checks;
   const unitCount = countUnitsInScope(walk, facilityUnits.groups);
   const uncheckedCount = unitCount - checkedCount;
@@ -61,7 +64,12 @@ export function WalkSummaryScreen({
         ListHeaderComponent={
           <>
             <SummaryCounts walk={walk} progress={{ unitCount, checkedCount, issueCount }} />
-            <SummaryWarnings walkId={walk.id} units={units} uncheckedCount={uncheckedCount} />
+            <SummaryWarnings
+              walk={walk}
+              units={units}
+              draftUnits={draftUnits}
+              uncheckedCount={uncheckedCount}
+            />
           </>
         }
         ListHeaderComponentStyle={{ gap: 12, paddingBottom: 12 }}
@@ -78,6 +86,7 @@ export function WalkSummaryScreen({
       <CompletionFooter
         walk={walk}
         uncheckedCount={uncheckedCount}
+        draftCount={draftUnits.length}
         onKeepWalking={() => navigation.popTo('WalkRunner')}
         onCompleting={() => setCompletingWalk(walk)}
         onCompleted={() => leaveCompletedWalk(walk.id)}

@@ -1,16 +1,12 @@
 import type { Schemas } from '@/api/types';
 import { isPaidButOverlocked } from '@/features/delinquency/overlockRules';
+import type { TaskPrefill } from '@/features/tasks/taskForm';
 import { ISSUE_REASON_LABELS } from '@/features/units/unitLabels';
 import { TEXT_LIMITS, truncateText } from '@/utils/text';
 
 import { type CheckValues, getFailedItems } from './checkRules';
 
 type IssueReason = Schemas['IssueReason'];
-
-export interface TaskPrefill {
-  title: string;
-  description: string;
-}
 
 const GENERAL_REASONS: readonly IssueReason[] = [
   'noLock',

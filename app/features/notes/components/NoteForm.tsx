@@ -12,8 +12,9 @@ import {
 } from '@/components';
 import { cleanText } from '@/utils/text';
 
+import type { NoteDraft } from '../noteDrafts';
 import { NoteField } from '../NoteField';
-import { type NoteDraft, useNoteForm } from '../useNoteForm';
+import { useNoteForm } from '../useNoteForm';
 
 interface NoteFormProps {
   owner: Schemas['Owner'];

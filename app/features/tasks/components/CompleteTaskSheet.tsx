@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { Button, FieldError, Sheet, showToast } from '@/components';
 import { useServices } from '@/context/ServicesContext';
 import type { LocalTask } from '@/data';
+import { type NoteDraft, useNoteDraft } from '@/features/notes/noteDrafts';
 import { NoteField } from '@/features/notes/NoteField';
-import { type NoteDraft, useNoteDraft, useNoteForm } from '@/features/notes/useNoteForm';
+import { useNoteForm } from '@/features/notes/useNoteForm';
 
 interface CompleteTaskSheetProps {
   task: LocalTask;

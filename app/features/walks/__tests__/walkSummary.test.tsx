@@ -1,6 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildDelinquencyAction, buildTask, buildWalk } from '@tests/support/builders';
-import { findCurrentUnit, getListedUnitNumbers, pressControl } from '@tests/support/walkSteps';
+import { enterText } from '@tests/support/taskSteps';
+import {
+  findCurrentUnit,
+  getListedUnitNumbers,
+  openUnit,
+  pressControl,
+} from '@tests/support/walkSteps';
 
 import { buildOkChecks, renderRunner } from './walkFixture';
 
@@ -97,10 +103,62 @@ describe('Complete walk', () => {
     expect(await screen.findByText('Complete with unsent changes?')).toBeOnTheScreen();
   });
 
+  it('is disabled while a photo is converting', async () => {
+    const { services } = await renderRunner();
+    const conversion = jest
+      .spyOn(services.images, 'convertToJpeg')
+      .mockReturnValue(new Promise(() => {}));
+    await openUnit('101');
+    await pressControl('Choose from library');
+    await waitFor(() => expect(conversion).toHaveBeenCalled());
+    await pressControl('Back');
+    await pressControl('Finish walk');
+    expect(await screen.findByLabelText('Complete walk')).toBeDisabled();
+  });
+
   it('reports a full disk', async () => {
     const app = await openSummary({ checks: buildOkChecks() });
     app.services.sqlite.failStatements(/INSERT INTO outbox/);
     await pressControl('Complete walk');
     expect(await screen.findByText(/^The walk is still open\./)).toBeOnTheScreen();
+  });
+});
+
+describe('a note that was left without saving', () => {
+  const WARNING = 'Your note for unit 101 is still a draft';
+
+  async function leaveNoteDraft() {
+    await renderRunner({ checks: buildOkChecks(['102', '103', '104', 'B-1', 'B-2']) });
+    await pressControl('Issue');
+    await pressControl('Note');
+    await screen.findByLabelText('Save note');
+    await enterText('Note', 'Hasp is loose');
+    await pressControl('Back');
+  }
+
+  async function openSummaryWithDraft() {
+    await leaveNoteDraft();
+    await pressControl('Done');
+    await pressControl('Finish walk');
+    await screen.findByText(WARNING);
+  }
+
+  it('shows as a draft in the issue sheet', async () => {
+    await leaveNoteDraft();
+    expect(await screen.findByLabelText('Note draft')).toBeOnTheScreen();
+  });
+
+  it('makes Complete walk ask first', async () => {
+    await openSummaryWithDraft();
+    await pressControl('Complete walk');
+    expect(await screen.findByText('Complete with 1 note unsaved?')).toBeOnTheScreen();
+  });
+
+  it('loses its warning once it is saved from the summary', async () => {
+    await openSummaryWithDraft();
+    await pressControl(`${WARNING} Open`);
+    await pressControl('Save note');
+    await screen.findByLabelText('Complete walk');
+    await waitFor(() => expect(screen.queryByText(WARNING)).not.toBeOnTheScreen());
   });
 });

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { Button } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
 import { useUnitAttachmentCounts } from '@/data';
+import { useNoteDraft } from '@/features/notes/noteDrafts';
+import { cleanText } from '@/utils/text';
 
 import { getTaskPrefill } from '../issues';
 import { type CheckProps, getOwnerProps } from './checkProps';
@@ -19,6 +21,8 @@ export function AttachmentShortcuts({ walk, unit, check }: CheckProps): ReactEle
   const navigation = useNavigation();
   const { canTasks } = useFacility().permissions;
   const { photoCount, noteCount } = useUnitAttachmentCounts(walk.id, unit.id);
+  const ownerProps = getOwnerProps(walk, unit);
+  const hasNoteDraft = cleanText(useNoteDraft(ownerProps.owner)?.text ?? '') !== '';
   const taskParams = { unitId: unit.id, ...getTaskPrefill(unit, check, walk.checklistItems) };
   return (
     <View className="-mx-2 -my-1 flex-row flex-wrap">
@@ -26,13 +30,13 @@ export function AttachmentShortcuts({ walk, unit, check }: CheckProps): ReactEle
         {...buttonProps}
         icon="camera-outline"
         label={appendCount('Photo', photoCount)}
-        onPress={() => navigation.navigate('Camera', getOwnerProps(walk, unit))}
+        onPress={() => navigation.navigate('Camera', ownerProps)}
       />
       <Button
         {...buttonProps}
         icon="create-outline"
-        label={appendCount('Note', noteCount)}
-        onPress={() => navigation.navigate('NoteEditor', getOwnerProps(walk, unit))}
+        label={hasNoteDraft ? 'Note draft' : appendCount('Note', noteCount)}
+        onPress={() => navigation.navigate('NoteEditor', ownerProps)}
       />
       {canTasks && (
         <Button

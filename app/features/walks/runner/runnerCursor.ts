@@ -29,7 +29,7 @@ export function getCurrentUnit(cursor: RunnerCursor): Unit | undefined {
 }
 
 /** The index of the first unchecked listed unit from `startIndex`, or -1. */
-export function findUncheckedIndex(
+function findUncheckedIndex(
   listedUnits: readonly Unit[],
   startIndex: number,
   getResult: GetCheckResult,
@@ -54,7 +54,7 @@ function applyDirection(units: readonly Unit[], isReversed: boolean): readonly U
   return isReversed ? [...units].reverse() : units;
 }
 
-export function moveToIndex(cursor: RunnerCursor, currentIndex: number): RunnerCursor {
+function moveToIndex(cursor: RunnerCursor, currentIndex: number): RunnerCursor {
   const positionUnitId = cursor.listedUnits[currentIndex]?.id ?? cursor.positionUnitId;
   return { ...cursor, currentIndex, positionUnitId };
 }

@@ -23,13 +23,11 @@ export interface RunnerOptions {
 
 function applyRouteParams(
   cursor: RunnerCursor,
-  { unitId, filter }: RunnerOptions['routeParams'] = {},
+  { unitId, hasIssue }: RunnerOptions['routeParams'] = {},
   getResult: GetCheckResult,
 ): RunnerCursor {
   if (unitId) return moveToUnit(cursor, unitId);
-  if (!filter) return cursor;
-  const flags = { hasIssue: filter === 'hasIssue', isUnchecked: filter === 'unchecked' };
-  return applyFilters(cursor, { ...NO_FILTERS, ...flags }, getResult);
+  return hasIssue ? applyFilters(cursor, { ...NO_FILTERS, hasIssue }, getResult) : cursor;
 }
 
 /** Creates the runner's state and keeps it in step with `units` and `routeParams`. */

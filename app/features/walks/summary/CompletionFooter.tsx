@@ -12,25 +12,29 @@ import {
 } from '@/components';
 import { useServices } from '@/context/ServicesContext';
 import { useEnqueue, useFailedItemCount } from '@/data';
+import { useIsImporting } from '@/features/photos/usePhotoImport';
 
 import { getCompletionPrompt } from './completionPrompt';
 
 interface CompletionFooterProps {
   walk: Schemas['Walk'];
   uncheckedCount: number;
+  draftCount: number;
   onKeepWalking: () => void;
   onCompleting: () => void;
   onCompleted: () => void;
 }
 
 export function CompletionFooter(props: CompletionFooterProps): ReactElement {
-  const { walk, uncheckedCount, onKeepWalking, onCompleting, onCompleted } = props;
+  const { walk, uncheckedCount, draftCount, onKeepWalking, onCompleting, onCompleted } = props;
   const { haptics } = useServices();
   const enqueue = useEnqueue();
   const failedCount = useFailedItemCount(walk.id).data ?? 0;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isCompleting = useRef(false);
-  const prompt = getCompletionPrompt(uncheckedCount, failedCount);
+  // A photo that is still converting would be queued after `walk.complete`, and rejected.
+  const isImporting = useIsImporting();
+  const prompt = getCompletionPrompt({ uncheckedCount, failedCount, draftCount });
 
   async function completeWalk(): Promise<void> {
     if (isCompleting.current) return;
@@ -55,6 +59,7 @@ export function CompletionFooter(props: CompletionFooterProps): ReactElement {
           <Button label="Keep walking" variant="neutral" onPress={onKeepWalking} />
           <Button
             label="Complete walk"
+            isLoading={isImporting}
             onPress={prompt ? () => setIsDialogOpen(true) : completeWalk}
           />
         </ButtonRow>

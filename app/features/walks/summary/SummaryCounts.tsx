@@ -32,7 +32,7 @@ export function SummaryCounts({ walk, progress }: SummaryCountsProps): ReactElem
       walkId === walk.id && type === 'overlock' && fmsState === 'applied',
   );
   const showIssues = (): void =>
-    navigation.dispatch(StackActions.popTo('WalkRunner', { filter: 'hasIssue' }));
+    navigation.dispatch(StackActions.popTo('WalkRunner', { hasIssue: true }));
 
   return (
     <>

@@ -9,23 +9,27 @@ import { isPaidButOverlocked } from '@/features/delinquency/overlockRules';
 import { statusTones } from '@/theme';
 import { formatCount } from '@/utils/plural';
 
+import { getOwnerProps } from '../check/checkProps';
 import { formatFailedChanges } from './completionPrompt';
 import { SummaryUnitRow } from './SummaryUnitRow';
 
 interface SummaryWarningsProps {
-  walkId: string;
+  walk: Schemas['Walk'];
   /** The units of the walk. */
   units: readonly Schemas['Unit'][];
+  /** Those of `units` that have a note draft. */
+  draftUnits: readonly Schemas['Unit'][];
   uncheckedCount: number;
 }
 
 export function SummaryWarnings({
-  walkId,
+  walk,
   units,
+  draftUnits,
   uncheckedCount,
 }: SummaryWarningsProps): ReactElement {
   const navigation = useNavigation();
-  const failedCount = useFailedItemCount(walkId).data ?? 0;
+  const failedCount = useFailedItemCount(walk.id).data ?? 0;
   const paidUnits = units.filter(isPaidButOverlocked);
   return (
     <>
@@ -38,6 +42,16 @@ export function SummaryWarnings({
           onPress={() => navigation.navigate('SyncStatus')}
         />
       )}
+      {draftUnits.map((unit) => (
+        <Banner
+          key={unit.id}
+          tone="amber"
+          icon="create-outline"
+          message={`Your note for unit ${unit.number} is still a draft`}
+          trailingLabel="Open"
+          onPress={() => navigation.navigate('NoteEditor', getOwnerProps(walk, unit))}
+        />
+      ))}
       {paidUnits.length > 0 && <PaidButOverlockedWarning units={paidUnits} />}
       {uncheckedCount > 0 && (
         <Banner

@@ -4,19 +4,33 @@ export function formatFailedChanges(failedCount: number): string {
   return `${formatCount(failedCount, 'change')} couldn't be sent`;
 }
 
+interface CompletionCounts {
+  uncheckedCount: number;
+  failedCount: number;
+  draftCount: number;
+}
+
+function getPromptTitle({
+  uncheckedCount,
+  failedCount,
+  draftCount,
+}: CompletionCounts): string | null {
+  if (uncheckedCount > 0) return `Complete with ${formatCount(uncheckedCount, 'unit')} unchecked?`;
+  if (failedCount > 0) return 'Complete with unsent changes?';
+  return draftCount > 0 ? `Complete with ${formatCount(draftCount, 'note')} unsaved?` : null;
+}
+
 /** The text of the confirm step, or null if the walk can be completed without one. */
 export function getCompletionPrompt(
-  uncheckedCount: number,
-  failedCount: number,
+  counts: CompletionCounts,
 ): { title: string; message: string } | null {
-  if (uncheckedCount <= 0 && failedCount === 0) return null;
-  const failureWarning =
-    failedCount > 0 ? `${formatFailedChanges(failedCount)} and won't be in the report. ` : '';
-  return {
-    title:
-      uncheckedCount > 0
-        ? `Complete with ${formatCount(uncheckedCount, 'unit')} unchecked?`
-        : 'Complete with unsent changes?',
-    message: `${failureWarning}You can't change this walk afterwards.`,
-  };
+  const { failedCount, draftCount } = counts;
+  const title = getPromptTitle(counts);
+  if (title === null) return null;
+  const sentences = [
+    failedCount > 0 && `${formatFailedChanges(failedCount)} and won't be in the report.`,
+    draftCount > 0 && `${formatCount(draftCount, 'draft note')} won't be in the report.`,
+    "You can't change this walk afterwards.",
+  ];
+  return { title, message: sentences.filter(Boolean).join(' ') };
 }
