@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { mountApp, type MountedApp } from './mountApp';
 import { startProxy } from './network/proxy';
+import type { RenderedApp } from './renderApp';
 import type { Stack } from './stack';
 import { createTestDevice } from './testDevice';
 import { leaveRunner, startFullWalk } from './walkSteps';
@@ -9,6 +10,19 @@ import { leaveRunner, startFullWalk } from './walkSteps';
 /** Renders the whole app on a new device, at Sign-in, against the real backend. */
 export async function renderSignedOutApp(stack: Stack): Promise<MountedApp> {
   return mountApp(createTestDevice(await startProxy(stack.apiUrl)), null, {});
+}
+
+export const FAKE_REDIRECT_URL = 'latchwalk://sign-in?code=one-time-code';
+
+/** Makes a sign-in against the in-memory API succeed with the token `new-token`. */
+export function enableFakeSignIn({ api, services }: RenderedApp): void {
+  api.setRoute('post', '/auth/sso/start', () => ({ authorizationUrl: 'https://sso.example.com' }));
+  api.setRoute('post', '/auth/sso/complete', () => ({
+    token: 'new-token',
+    expiresAt: '2027-01-05T02:00:00Z',
+    user: api.user,
+  }));
+  services.authBrowser.openSession = async () => FAKE_REDIRECT_URL;
 }
 
 export async function pressSignIn(): Promise<void> {

@@ -5,7 +5,7 @@ import { Banner, Header, IconButton, Screen, ScreenScroll } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
 import { useCurrentTime } from '@/context/useCurrentTime';
 import { useUserData } from '@/context/UserDataContext';
-import { useFacilityDownload, useSyncStatus, useUnits } from '@/data';
+import { useFacilityDownload, useOpenWalk, useSyncStatus, useUnits } from '@/data';
 import { SyncBanner } from '@/features/syncStatus/SyncBanner';
 import { WalkCard } from '@/features/walks/WalkCard';
 import { statusTones } from '@/theme';
@@ -27,6 +27,9 @@ export function FacilityHomeScreen(): ReactElement {
   const isDownloading = useSyncStatus(
     (status) => pulledAt === null && status.isPulling && !status.isOffline,
   );
+  const isDownloaded = pulledAt !== null && units !== undefined;
+  const hasOpenWalk = Boolean(useOpenWalk(facility.id).data);
+  const canResumeWalk = hasOpenWalk && Boolean(units?.length);
   const staleWarning = formatStaleFmsWarning(facility, now);
 
   function formatDownloadState(): string {
@@ -58,10 +61,10 @@ export function FacilityHomeScreen(): ReactElement {
         }
       />
       <ScreenScroll onRefresh={() => sync.refresh()}>
-        {pulledAt && units ? (
+        {isDownloaded && <SyncBanner />}
+        {(isDownloaded || canResumeWalk) && <WalkCard />}
+        {isDownloaded ? (
           <>
-            <SyncBanner />
-            <WalkCard />
             {staleWarning !== null && (
               <Banner tone={statusTones.stale} icon="time-outline" message={staleWarning} />
             )}

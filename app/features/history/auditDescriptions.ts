@@ -17,7 +17,7 @@ function describeCheck({ unitNumber, details }: Schemas['AuditEvent']): AuditDes
     return { title, detail: 'OK', icon: 'checkmark', tone: statusTones.ok };
   if (details.result === 'issue') {
     const reasons = (details.issueReasons ?? []).map((reason) =>
-      ISSUE_REASON_LABELS[reason].toLowerCase(),
+      (ISSUE_REASON_LABELS[reason] ?? ISSUE_REASON_LABELS.other).toLowerCase(),
     );
     const detail = reasons.length > 0 ? `Issue: ${reasons.join('; ')}` : 'Issue';
     return { title, detail, icon: 'alert-circle-outline', tone: statusTones.issue };
@@ -123,5 +123,8 @@ export function describeAuditEvent(event: Schemas['AuditEvent'], scope: string):
         icon: 'settings-outline',
         tone: 'gray',
       };
+    default:
+      // A newer server can send an action that this version does not know.
+      return { title: 'Other change', icon: 'ellipsis-horizontal', tone: 'gray' };
   }
 }

@@ -5,20 +5,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Schemas } from '@/api/types';
 import { buildErrorResponse, buildHtmlResponse } from '@tests/support/network/http';
 import { renderApp, type RenderedApp } from '@tests/support/renderApp';
-import { pressSignIn } from '@tests/support/sessionSteps';
+import { enableFakeSignIn, FAKE_REDIRECT_URL, pressSignIn } from '@tests/support/sessionSteps';
 
-const REDIRECT_URL = 'latchwalk://sign-in?code=one-time-code';
 const START_PATH = '/auth/sso/start';
 const COMPLETE_PATH = '/auth/sso/complete';
 
-async function renderSignIn(browserResult: string | null = REDIRECT_URL) {
+async function renderSignIn(browserResult: string | null = FAKE_REDIRECT_URL) {
   const app = await renderApp({ initialScreen: 'signIn' });
-  app.api.setRoute('post', START_PATH, () => ({ authorizationUrl: 'https://sso.example.com' }));
-  app.api.setRoute('post', COMPLETE_PATH, () => ({
-    token: 'new-token',
-    expiresAt: '2027-01-05T02:00:00Z',
-    user: app.api.user,
-  }));
+  enableFakeSignIn(app);
   app.services.authBrowser.openSession = async () => browserResult;
   await findIdleButton();
   return app;
@@ -144,7 +138,7 @@ describe('the redirect as a link', () => {
   it('creates one session when it arrives after the browser was dismissed', async () => {
     const app = await dismissBrowser();
 
-    act(() => app.services.links.emitUrl(REDIRECT_URL));
+    act(() => app.services.links.emitUrl(FAKE_REDIRECT_URL));
 
     await findPicker();
     expect(app.api.getRequests(COMPLETE_PATH)).toHaveLength(1);
@@ -153,8 +147,8 @@ describe('the redirect as a link', () => {
   it('creates one session when the browser also returns it', async () => {
     const app = await renderSignIn();
     app.services.authBrowser.openSession = async () => {
-      app.services.links.emitUrl(REDIRECT_URL);
-      return REDIRECT_URL;
+      app.services.links.emitUrl(FAKE_REDIRECT_URL);
+      return FAKE_REDIRECT_URL;
     };
 
     await pressSignIn();
@@ -165,7 +159,7 @@ describe('the redirect as a link', () => {
 
   it('completes the saved attempt when it restarts the app', async () => {
     const app = await dismissBrowser();
-    app.services.links.getInitialUrl = async () => REDIRECT_URL;
+    app.services.links.getInitialUrl = async () => FAKE_REDIRECT_URL;
 
     await app.restart();
 
@@ -175,7 +169,7 @@ describe('the redirect as a link', () => {
   it('is refused without a saved attempt', async () => {
     const app = await renderSignIn();
 
-    act(() => app.services.links.emitUrl(REDIRECT_URL));
+    act(() => app.services.links.emitUrl(FAKE_REDIRECT_URL));
 
     await screen.findByText(/didn't start on this phone/);
     expect(app.api.requests).toEqual([]);

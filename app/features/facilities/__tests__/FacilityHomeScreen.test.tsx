@@ -1,6 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildFacility, buildUnit, FACILITY_ID, NO_PERMISSIONS } from '@tests/support/builders';
+import {
+  buildFacility,
+  buildGroupsWithUnits,
+  buildUnit,
+  buildWalk,
+  FACILITY_ID,
+  NO_PERMISSIONS,
+} from '@tests/support/builders';
 import { buildErrorResponse } from '@tests/support/fakeApi';
 import { renderApp, type RenderedApp } from '@tests/support/renderApp';
 
@@ -131,4 +138,16 @@ it('offers sign-in when the session expires before the first download', async ()
   fireEvent.press(await screen.findByRole('button', { name: 'Keep working offline' }));
 
   expect(await screen.findByText('Sign in again to download Cedar Park.')).toBeVisible();
+});
+
+it('offers an open walk when only some groups could be downloaded', async () => {
+  const data = { ...buildGroupsWithUnits(2, 3), walks: [buildWalk()] };
+
+  await renderApp({
+    data,
+    waitsForDownload: false,
+    prepareApi: (api) => api.interceptRequests(`/groups/${data.groups[1].id}/units`, () => null),
+  });
+
+  expect(await screen.findByRole('button', { name: 'Resume walk' })).toBeVisible();
 });

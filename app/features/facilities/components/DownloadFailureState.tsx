@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, ErrorState } from '@/components';
+import { ErrorState } from '@/components';
 import { useRefresh, useSyncStatus } from '@/data';
+import { SignInRequiredState } from '@/features/auth/SignInRequiredState';
 
 interface DownloadFailureStateProps {
   /** What has no cached copy, as the object of a sentence. */
@@ -15,22 +15,10 @@ export function DownloadFailureState({
   subject,
   fallback,
 }: DownloadFailureStateProps): ReactElement {
-  const navigation = useNavigation();
   const { isRefreshing, refresh } = useRefresh();
   const { isSessionExpired, isOffline, pullError } = useSyncStatus((status) => status);
 
-  if (isSessionExpired) {
-    return (
-      <EmptyState
-        icon="log-in-outline"
-        tone="amber"
-        title="Sign in to continue"
-        message={`Sign in again to download ${subject}.`}
-      >
-        <Button label="Sign in" onPress={() => navigation.navigate('SessionExpired')} />
-      </EmptyState>
-    );
-  }
+  if (isSessionExpired) return <SignInRequiredState subject={subject} />;
   if (!isOffline && !pullError) return fallback;
   return (
     <ErrorState

@@ -1,3 +1,4 @@
+import { enableFakeSignIn, pressSignIn } from '@tests/support/sessionSteps';
 import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -144,6 +145,24 @@ it('loads on "Try again" after a server error', async () => {
   restoreRoute();
 
   await pressControl('Try again');
+
+  expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
+});
+
+it('loads after a sign-in that it offers for an expired session', async () => {
+  const app = await openHistory([todaysWalk], {
+    prepareApi: (api) =>
+      api.interceptRequests(HISTORY_PATH, ({ headers }, forward) =>
+        headers.authorization === 'Bearer new-token'
+          ? forward()
+          : buildErrorResponse(401, 'unauthenticated'),
+      ),
+  });
+  enableFakeSignIn(app);
+  await pressControl('Keep working offline');
+
+  await pressControl('Sign in');
+  await pressSignIn();
 
   expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
 });

@@ -33,3 +33,9 @@ it.each<[Partial<Schemas['AuditEvent']>, string, string?]>([
 
   expect(describeAuditEvent(event, 'All groups')).toMatchObject({ title, detail });
 });
+
+it('describes an action that only a newer server knows', () => {
+  const event = { action: 'gate.opened', details: {} } as unknown as Schemas['AuditEvent'];
+
+  expect(describeAuditEvent(event, 'All groups').title).toBe('Other change');
+});
