@@ -2,22 +2,22 @@ import { screen } from '@testing-library/react-native';
 
 import { renderStackApp, type StackApp } from '@tests/support/renderStackApp';
 import { signInAs } from '@tests/support/sessionSteps';
+import { startSmallStack } from '@tests/support/smallStack';
 import type { Stack } from '@tests/support/stack';
 import { findCurrentUnit, pressControl } from '@tests/support/walkSteps';
 
-import { NOTE_TEXT, queryNotes, queueNote, reconnectAfterExpiry, startSmallStack } from './steps';
+import { NOTE_TEXT, queryNotes, queueNote, reconnectAfterExpiry } from './steps';
 
 describe('a session that expires with a walk and a note in the outbox', () => {
   let stack: Stack;
   let app: StackApp;
 
   beforeEach(async () => {
-    stack = await startSmallStack();
+    stack = await startSmallStack({ name: 'Cedar Park' });
     app = await renderStackApp(stack);
     await queueNote(app);
     await reconnectAfterExpiry(app, stack);
   });
-  afterEach(() => stack.stop());
 
   it('keeps the outbox and asks again after a restart', async () => {
     await app.restart();

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { startSmallStack } from '@tests/support/smallStack';
 import axios from 'axios';
 
 import { pressSignIn, renderSignedOutApp } from '@tests/support/sessionSteps';
 import type { Stack } from '@tests/support/stack';
-
-import { startSmallStack } from './steps';
 
 describe('a server with several organizations', () => {
   let stack: Stack;
@@ -27,23 +26,25 @@ describe('a server with several organizations', () => {
   }
 
   beforeEach(async () => {
-    stack = await startSmallStack({
-      editConfig({ organizations }) {
-        const base = { ...organizations[0], fms_connections: [] };
-        organizations.push(
-          { ...base, id: 'valley', name: 'Valley Storage', email_domains: ['valley.example'] },
-          {
-            ...base,
-            id: 'coast',
-            name: 'Coast Storage',
-            email_domains: ['coast.example'],
-            sso_enabled: false,
-          },
-        );
+    stack = await startSmallStack(
+      { name: 'Cedar Park' },
+      {
+        editConfig({ organizations }) {
+          const base = { ...organizations[0], fms_connections: [] };
+          organizations.push(
+            { ...base, id: 'valley', name: 'Valley Storage', email_domains: ['valley.example'] },
+            {
+              ...base,
+              id: 'coast',
+              name: 'Coast Storage',
+              email_domains: ['coast.example'],
+              sso_enabled: false,
+            },
+          );
+        },
       },
-    });
+    );
   });
-  afterEach(() => stack.stop());
 
   it('signs in to the organization of the work email', async () => {
     await signInWithEmail(' Staff@Example.com ');

@@ -2,18 +2,18 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderStackApp, type StackApp } from '@tests/support/renderStackApp';
 import { openFacility, pressSignIn, signInAs, signOut } from '@tests/support/sessionSteps';
+import { startSmallStack } from '@tests/support/smallStack';
 import type { Stack } from '@tests/support/stack';
 
-import { NOTE_TEXT, queryNotes, queueNote, reconnectAfterExpiry, startSmallStack } from './steps';
+import { NOTE_TEXT, queryNotes, queueNote, reconnectAfterExpiry } from './steps';
 
 let stack: Stack;
 let app: StackApp;
 
 beforeEach(async () => {
-  stack = await startSmallStack();
+  stack = await startSmallStack({ name: 'Cedar Park' });
   app = await renderStackApp(stack);
 });
-afterEach(() => stack.stop());
 
 describe("a second user who signs in after the first user's session expired with a queued note", () => {
   beforeEach(async () => {

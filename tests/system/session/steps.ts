@@ -1,16 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { MountedApp } from '@tests/support/mountApp';
-import { buildFacility, startStack, type Stack, type StackOptions } from '@tests/support/stack';
+import type { Stack } from '@tests/support/stack';
 import { openUnit, pressControl, startFullWalk } from '@tests/support/walkSteps';
 
 export const NOTE_TEXT = 'Hasp is loose.';
-
-/** Starts a stack whose only facility is Cedar Park, with units 1 to 5. */
-export function startSmallStack(options?: StackOptions): Promise<Stack> {
-  const facility = buildFacility({ code: 'cedar-park', name: 'Cedar Park', unitCount: 5 });
-  return startStack({ facilities: [facility], ...options });
-}
 
 /** Starts a walk and adds a note, both offline, and stays on Unit detail. */
 export async function queueNote(app: MountedApp): Promise<void> {
