@@ -12,6 +12,12 @@ use crate::state::AppState;
 /// The `NOTIFY` channel whose payloads are `FacilityVersionEvent` JSON.
 pub const VERSION_CHANNEL: &str = "facility_version";
 
+/// An instance that freezes or loses its network while it holds the lock must neither block the
+/// facility for good nor fill the pools of the other instances with waiting writers.
+const BEGIN_WITH_TIMEOUTS: &str = "BEGIN;
+                                   SET LOCAL lock_timeout = '10s';
+                                   SET LOCAL idle_in_transaction_session_timeout = '30s'";
+
 /// Holds the lock on a facility's version row, which serializes the facility's writes.
 pub struct FacilityTransaction {
     transaction: Transaction<'static, Postgres>,
@@ -22,7 +28,7 @@ pub struct FacilityTransaction {
 
 impl FacilityTransaction {
     pub async fn begin(pool: &PgPool, facility_id: Uuid) -> sqlx::Result<Self> {
-        let mut transaction = pool.begin().await?;
+        let mut transaction = pool.begin_with(BEGIN_WITH_TIMEOUTS).await?;
         let version = sqlx::query_scalar!(
             "UPDATE facility_versions
              SET version = version + 1

@@ -14,6 +14,13 @@ pub async fn update_setting(
     device_at: DateTime<Utc>,
 ) -> ApiResult<()> {
     report_mail::update_setting(&mut batch.transaction, &batch.access, setting).await?;
+    // The payload's list is not normalized, and can hold any number of repeats.
+    let recipients = sqlx::query_scalar!(
+        "SELECT recipients FROM report_settings WHERE facility_id = $1",
+        batch.access.facility_id,
+    )
+    .fetch_one(batch.connection())
+    .await?;
     batch.audit_events.push(NewAuditEvent {
         walk_id: None,
         action: AuditAction::ReportSettingUpdated,
@@ -21,7 +28,7 @@ pub async fn update_setting(
         unit_id: None,
         details: AuditDetails {
             auto_email: Some(setting.auto_email),
-            recipients: Some(setting.recipients.clone()),
+            recipients: Some(recipients),
             ..AuditDetails::default()
         },
         required_permission: Some(Permission::Reports),

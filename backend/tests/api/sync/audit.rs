@@ -71,6 +71,17 @@ async fn every_task_event_requires_the_tasks_permission(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn report_setting_is_audited_as_it_was_stored(pool: PgPool) {
+    let device = Device::start(pool).await;
+    let update = build_report_setting_update(&[" Owner@example.com", "owner@example.com"]);
+
+    device.apply_items([update]).await;
+
+    let sql = "SELECT jsonb_array_elements_text(details -> 'recipients') FROM audit_events";
+    assert_eq!(device.query_strings(sql).await, ["owner@example.com"]);
+}
+
+#[sqlx::test]
 async fn rejected_item_is_not_audited(pool: PgPool) {
     let device = Device::start(pool).await;
 
