@@ -10,6 +10,11 @@ use latchwalk_server::config::Config;
 use latchwalk_server::{routes, server};
 use tracing_subscriber::EnvFilter;
 
+/// glibc keeps freed image buffers in the arena of every thread that converted a photo, which
+/// nearly doubles the peak memory of concurrent uploads.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
 const DEFAULT_LOG_FILTER: &str = "info,sqlx=warn";
 
 #[derive(Parser)]

@@ -37,10 +37,14 @@ pub async fn load_outcomes(
     user_id: Uuid,
     item_ids: &[Uuid],
 ) -> sqlx::Result<Outcomes> {
+    // One index lookup per id: for `= ANY` with 500 ids, the planner prefers to scan the table.
     let rows = sqlx::query!(
         r#"SELECT item_id, walk_id, error AS "error: Json<ErrorDetail>"
-           FROM replay_results
-           WHERE item_id = ANY($1) AND user_id = $2"#,
+           FROM UNNEST($1::uuid[]) AS requested (id),
+                LATERAL (SELECT item_id, walk_id, error
+                         FROM replay_results
+                         WHERE item_id = requested.id AND user_id = $2
+                         LIMIT 1) AS stored"#,
         item_ids,
         user_id,
     )
