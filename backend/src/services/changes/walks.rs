@@ -68,15 +68,17 @@ pub async fn list_unit_checks(
     selection: &Selection,
 ) -> sqlx::Result<Rows<UnitCheck>> {
     // With $3 false the planner removes the OR, and reads one page of the version index instead of
-    // sorting every check since the baseline.
+    // sorting every check since the baseline. The walk is a subquery because, with stale
+    // statistics, a join starts from the walks of every facility.
     let rows = sqlx::query!(
         r#"SELECT c.id, c.version, c.walk_id, c.unit_id, c.result AS "result: CheckResult",
                   c.issue_reasons AS "issue_reasons: Vec<IssueReason>",
                   c.item_results AS "item_results: Json<BTreeMap<String, ItemResult>>", c.checked_at
            FROM unit_checks c
-           JOIN walks w ON w.id = c.walk_id
            WHERE ((c.facility_id = $1 AND c.version > $2) OR ($3 AND c.walk_id = ANY($4)))
-               AND (w.user_id = $5 OR (w.state = 'completed' AND c.result = 'issue'))
+               AND (SELECT user_id = $5 OR (state = 'completed' AND c.result = 'issue')
+                    FROM walks
+                    WHERE id = c.walk_id)
                AND (c.version, c.id) > ($6, $7)
            ORDER BY c.version, c.id
            LIMIT $8"#,
