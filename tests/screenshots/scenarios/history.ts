@@ -67,5 +67,9 @@ export const scenario: Scenario = {
     await app.captureScreen('completed-walk-offline');
     await app.pressControl('Back');
     await app.captureScreen('history-offline');
+    await app.pressControl(/^Vacant unit check/);
+    await app.pressControl('Report');
+    await app.waitForText('Connect to load this report');
+    await app.captureScreen('report-offline');
   },
 };
