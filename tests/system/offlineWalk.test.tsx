@@ -20,6 +20,7 @@ async function completeWalk() {
   await resumeWalk();
   await pressControl('Finish walk');
   await pressControl('Complete walk');
+  await pressControl('Complete');
   await screen.findByText('Report');
 }
 

@@ -88,6 +88,7 @@ describe("Home's walk card", () => {
     await renderHomeAt('2027-01-05T15:00:00Z', buildOkChecks());
     await pressControl(/Finish it and start a new walk/);
     await pressControl('Complete walk');
+    await pressControl('Complete');
     expect(await screen.findByLabelText('Start walk · 6 units')).toBeOnTheScreen();
   });
 });

@@ -76,6 +76,13 @@ describe('Complete walk', () => {
     expect(await app.getWalkState()).toBe('inProgress');
   });
 
+  it('leaves a fully checked walk open until that is confirmed', async () => {
+    const app = await openSummary({ checks: buildOkChecks() });
+    await pressControl('Complete walk');
+    await screen.findByText('Complete this walk?');
+    expect(await app.getWalkState()).toBe('inProgress');
+  });
+
   it('completes the walk after the confirmation', async () => {
     const app = await openSummary();
     await pressControl('Complete walk');
@@ -90,6 +97,7 @@ describe('Complete walk', () => {
   ])('with every unit checked and canReports %s opens %s', async (canReports, title) => {
     await openSummary({ checks: buildOkChecks(), permissions: { canReports } });
     await pressControl('Complete walk');
+    await pressControl('Complete');
     expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
   });
 
@@ -120,6 +128,7 @@ describe('Complete walk', () => {
     const app = await openSummary({ checks: buildOkChecks() });
     app.services.sqlite.failStatements(/INSERT INTO outbox/);
     await pressControl('Complete walk');
+    await pressControl('Complete');
     expect(await screen.findByText(/^The walk is still open\./)).toBeOnTheScreen();
   });
 });

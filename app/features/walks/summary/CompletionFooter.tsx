@@ -35,6 +35,7 @@ export function CompletionFooter(props: CompletionFooterProps): ReactElement {
   // A photo that is still converting would be queued after `walk.complete`, and rejected.
   const isImporting = useIsImporting();
   const prompt = getCompletionPrompt({ uncheckedCount, failedCount, draftCount });
+  const hasWarning = uncheckedCount + failedCount + draftCount > 0;
 
   async function completeWalk(): Promise<void> {
     if (isCompleting.current) return;
@@ -60,21 +61,19 @@ export function CompletionFooter(props: CompletionFooterProps): ReactElement {
           <Button
             label="Complete walk"
             isLoading={isImporting}
-            onPress={prompt ? () => setIsDialogOpen(true) : completeWalk}
+            onPress={() => setIsDialogOpen(true)}
           />
         </ButtonRow>
       </FooterBar>
-      {prompt && (
-        <ConfirmDialog
-          {...prompt}
-          isOpen={isDialogOpen}
-          icon="warning-outline"
-          tone="amber"
-          confirmLabel="Complete"
-          onConfirm={completeWalk}
-          onCancel={() => setIsDialogOpen(false)}
-        />
-      )}
+      <ConfirmDialog
+        {...prompt}
+        isOpen={isDialogOpen}
+        icon={hasWarning ? 'warning-outline' : 'checkmark-done'}
+        tone={hasWarning ? 'amber' : 'emerald'}
+        confirmLabel="Complete"
+        onConfirm={completeWalk}
+        onCancel={() => setIsDialogOpen(false)}
+      />
     </>
   );
 }

@@ -10,23 +10,17 @@ interface CompletionCounts {
   draftCount: number;
 }
 
-function getPromptTitle({
-  uncheckedCount,
-  failedCount,
-  draftCount,
-}: CompletionCounts): string | null {
+function getPromptTitle({ uncheckedCount, failedCount, draftCount }: CompletionCounts): string {
   if (uncheckedCount > 0) return `Complete with ${formatCount(uncheckedCount, 'unit')} unchecked?`;
   if (failedCount > 0) return 'Complete with unsent changes?';
-  return draftCount > 0 ? `Complete with ${formatCount(draftCount, 'note')} unsaved?` : null;
+  if (draftCount > 0) return `Complete with ${formatCount(draftCount, 'note')} unsaved?`;
+  return 'Complete this walk?';
 }
 
-/** The text of the confirm step, or null if the walk can be completed without one. */
-export function getCompletionPrompt(
-  counts: CompletionCounts,
-): { title: string; message: string } | null {
+/** Every completion is confirmed: its button is where OK was, so a repeated tap can reach it. */
+export function getCompletionPrompt(counts: CompletionCounts): { title: string; message: string } {
   const { failedCount, draftCount } = counts;
   const title = getPromptTitle(counts);
-  if (title === null) return null;
   const sentences = [
     failedCount > 0 && `${formatFailedChanges(failedCount)} and won't be in the report.`,
     draftCount > 0 && `${formatCount(draftCount, 'draft note')} won't be in the report.`,
