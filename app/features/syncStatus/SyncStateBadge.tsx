@@ -4,9 +4,11 @@ import { Badge } from '@/components';
 import type { SyncState } from '@/data';
 import { statusTones } from '@/theme';
 
+import { SYNC_STATE_LABELS } from './syncStateLabels';
+
 const BADGES = {
-  pending: { label: 'Pending', icon: 'time-outline' },
-  failed: { label: 'Not sent', icon: 'alert-circle-outline' },
+  pending: { label: SYNC_STATE_LABELS.pending, icon: 'time-outline' },
+  failed: { label: SYNC_STATE_LABELS.failed, icon: 'alert-circle-outline' },
 } as const;
 
 /** The sync state of one record; a synced record shows nothing. */

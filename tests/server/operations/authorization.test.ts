@@ -8,7 +8,7 @@ import type { Stack } from '@tests/support/stack';
 import { type LoginClaims, TEST_LOGINS } from '../../../dev/identity/logins';
 import { type OperationId, OPERATIONS } from './openapi';
 import { CASES, OPERATION_CASES } from './operationCases';
-import { createRecords, type Records, startSmallStack } from './records';
+import { createRecords, type Records, startTwoFacilityStack } from './records';
 import { type Caller, listErrorCodes, sendOperation } from './sendOperation';
 import { signInWithEmail } from './signInWithEmail';
 
@@ -38,7 +38,7 @@ function sendCase(caller: Caller, operationId: OperationId) {
 }
 
 beforeAll(async () => {
-  stack = await startSmallStack({ editConfig: addSecondOrganization });
+  stack = await startTwoFacilityStack({ editConfig: addSecondOrganization });
   records = await createRecords(stack, await signIn());
 });
 afterAll(() => stack.stop());

@@ -1,5 +1,11 @@
 import { REPEATABLE_CASES } from './operationCases';
-import { createRecords, FOLLOW_UP_TEXT, RECIPIENT, startSmallStack, TASK_TEXT } from './records';
+import {
+  createRecords,
+  FOLLOW_UP_TEXT,
+  RECIPIENT,
+  startTwoFacilityStack,
+  TASK_TEXT,
+} from './records';
 import { findFacility } from '@tests/support/stackFacility';
 import type { Stack } from '@tests/support/stack';
 import { callOperation, sendOperation } from './sendOperation';
@@ -36,7 +42,7 @@ async function signInAndPull(login: string) {
 }
 
 beforeAll(async () => {
-  stack = await startSmallStack();
+  stack = await startTwoFacilityStack();
   stack.identity.setClaims('all-but-delinquency', {
     permissions: ['overlock', 'tasks', 'reports'],
   });

@@ -3,7 +3,7 @@ import { registerCleanup } from '@tests/support/cleanup';
 import { waitUntil } from '@tests/support/waitUntil';
 
 import { REPEATABLE_CASES } from './operationCases';
-import { createRecords, PRIVATE_TEXT, startSmallStack } from './records';
+import { createRecords, PRIVATE_TEXT, startTwoFacilityStack } from './records';
 import { sendOperation } from './sendOperation';
 
 const SMTP_PASSWORD = 'smtp-password';
@@ -32,7 +32,7 @@ describe('the most verbose log, after every operation has succeeded and a write 
     const mail = await startMailServer();
     registerCleanup(() => mail.stop());
     const smtpUrl = mail.smtpUrl.replace('//', `//user:${SMTP_PASSWORD}@`);
-    stack = await startSmallStack({
+    stack = await startTwoFacilityStack({
       environment: { RUST_LOG: 'trace', LATCHWALK_SMTP_URL: smtpUrl },
     });
     registerCleanup(() => stack.stop());

@@ -15,7 +15,7 @@ export const TASK_TEXT = `Replace the hasp, ${PRIVATE_TEXT}`;
 export const RECIPIENT = 'owner@example.com';
 
 /** Starts with the first twelve units of Cedar Park and of Harbor Road. */
-export function startSmallStack(options: StackOptions = {}) {
+export function startTwoFacilityStack(options: StackOptions = {}) {
   const facilities = sampleFacilities
     .filter(({ code }) => ['cedar-park', 'harbor-road'].includes(code))
     .map((facility) => ({ ...facility, units: facility.units.slice(0, 12), tasks: [] }));
@@ -81,7 +81,7 @@ export type Records = Awaited<ReturnType<typeof createRecords>>;
 
 /** Starts a stack in which the `staff` login has created the records. */
 export async function startWithRecords(options?: StackOptions) {
-  const stack = await startSmallStack(options);
+  const stack = await startTwoFacilityStack(options);
   const author = { apiUrl: stack.apiUrl, token: (await stack.signIn('staff')).token };
   return { stack, author, records: await createRecords(stack, author) };
 }
