@@ -37,5 +37,5 @@ ALTER TABLE tasks
     ADD COLUMN next_push_at timestamptz NOT NULL DEFAULT 'epoch',
     ADD COLUMN failed_push_count integer NOT NULL DEFAULT 0;
 
-CREATE INDEX tasks_to_push ON tasks (facility_id, next_push_at)
+CREATE INDEX tasks_to_push ON tasks (facility_id, next_push_at, version)
     WHERE pushed_state IS DISTINCT FROM state;

@@ -6,6 +6,7 @@ mod fms_a;
 mod fms_b;
 mod http;
 mod records;
+mod text;
 
 use async_trait::async_trait;
 use chrono::{DateTime, Utc};
@@ -15,6 +16,7 @@ pub use client::FmsClient;
 pub use error::{FmsError, FmsResult};
 pub use http::REQUEST_TIMEOUT;
 pub use records::*;
+pub use text::{sanitize_label, sanitize_text};
 
 #[async_trait]
 pub trait FmsConnector: Send + Sync {

@@ -101,12 +101,3 @@ pub struct FmsTask {
     pub created_at: DateTime<Utc>,
     pub completed_at: Option<DateTime<Utc>>,
 }
-
-/// Fits free text from an FMS to our limits; PostgreSQL cannot store U+0000.
-pub fn sanitize_text(text: &str, max_length: usize) -> String {
-    text.trim()
-        .chars()
-        .filter(|&character| character != '\0')
-        .take(max_length)
-        .collect()
-}

@@ -35,7 +35,7 @@ pub fn spawn_jobs(state: &AppState, shutdown: &CancellationToken) -> anyhow::Res
         cleanup::run_step,
     );
     version_listener::spawn_job(state, shutdown);
-    fms::spawn_jobs(state, shutdown)?;
+    fms::spawn_jobs(state, shutdown);
     report_mail::spawn_jobs(state, shutdown)
 }
 

@@ -22,7 +22,7 @@ use crate::state::AppState;
 
 const POLL_WORKER_COUNT: usize = 4;
 
-pub fn spawn_jobs(state: &AppState, shutdown: &CancellationToken) -> anyhow::Result<()> {
+pub fn spawn_jobs(state: &AppState, shutdown: &CancellationToken) {
     for organization in &state.config.organizations {
         for connection in &organization.fms_connections {
             let fms = Arc::new(FmsClient::new(state, &organization.id, connection));
@@ -41,7 +41,6 @@ pub fn spawn_jobs(state: &AppState, shutdown: &CancellationToken) -> anyhow::Res
             spawn_worker("fms_task_push", state, shutdown, &fms, push_next_task);
         }
     }
-    Ok(())
 }
 
 fn spawn_worker<StepFuture>(

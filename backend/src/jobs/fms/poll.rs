@@ -18,6 +18,7 @@ struct Poll {
     facility_code: String,
     units_cursor: Option<DateTime<Utc>>,
     tasks_cursor: Option<DateTime<Utc>>,
+    lease_end: DateTime<Utc>,
     has_units: bool,
 }
 
@@ -40,7 +41,7 @@ pub async fn poll_next_facility(state: AppState, fms: Arc<FmsClient>) -> ApiResu
         }
         Err(PollError::Database(error)) => return Err(error.into()),
     };
-    fms_import::schedule_poll(&state.pool, poll.facility_id, state.clock.now() + delay).await?;
+    schedule_next_poll(&state, &poll, delay).await?;
     Ok(StepOutcome::Processed)
 }
 
@@ -62,6 +63,7 @@ async fn claim_poll(state: &AppState, fms: &FmsClient) -> sqlx::Result<Option<Po
            FROM due
            WHERE facility_id = due.id
            RETURNING facility_id, due.code AS facility_code, units_cursor, tasks_cursor,
+                     next_poll_at AS lease_end,
                      EXISTS (SELECT FROM unit_groups g
                              WHERE g.facility_id = due.id AND NOT g.deleted) AS "has_units!""#,
         fms.org_id,
@@ -71,6 +73,21 @@ async fn claim_poll(state: &AppState, fms: &FmsClient) -> sqlx::Result<Option<Po
     )
     .fetch_optional(&state.pool)
     .await
+}
+
+/// Changes nothing once the lease was replaced, so that a poll requested meanwhile stays due.
+async fn schedule_next_poll(state: &AppState, poll: &Poll, delay: TimeDelta) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE fms_polls
+         SET next_poll_at = $3
+         WHERE facility_id = $1 AND next_poll_at = $2",
+        poll.facility_id,
+        poll.lease_end,
+        state.clock.now() + delay,
+    )
+    .execute(&state.pool)
+    .await?;
+    Ok(())
 }
 
 async fn run_poll(state: &AppState, fms: &FmsClient, poll: &Poll) -> Result<(), PollError> {

@@ -52,17 +52,24 @@ pub async fn push_next_task(state: AppState, fms: Arc<FmsClient>) -> ApiResult<S
 
 async fn claim_task(state: &AppState, fms: &FmsClient) -> sqlx::Result<Option<TaskPush>> {
     let now = state.clock.now();
+    // The planner expects almost every task to match IS DISTINCT FROM, and would scan them all for
+    // a plain join. With LIMIT it reads one entry of `tasks_to_push` per facility.
     sqlx::query_as!(
         TaskPush,
         r#"WITH due AS (
                SELECT t.id, f.code
-               FROM tasks t
-               JOIN facilities f ON f.id = t.facility_id
+               FROM facilities f
+               CROSS JOIN LATERAL (SELECT id, next_push_at, version
+                                   FROM tasks
+                                   WHERE facility_id = f.id
+                                     AND pushed_state IS DISTINCT FROM state
+                                     AND next_push_at <= $3
+                                   ORDER BY next_push_at, version
+                                   LIMIT 1
+                                   FOR NO KEY UPDATE SKIP LOCKED) t
                WHERE f.org_id = $1 AND f.fms_connection_id = $2
-                 AND t.pushed_state IS DISTINCT FROM t.state AND t.next_push_at <= $3
                ORDER BY t.next_push_at, t.version
                LIMIT 1
-               FOR NO KEY UPDATE OF t SKIP LOCKED
            )
            UPDATE tasks
            SET next_push_at = $4

@@ -6,7 +6,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::error::ApiResult;
-use crate::fms::{FmsClient, FmsFacility};
+use crate::fms::{FmsClient, FmsFacility, sanitize_label};
 use crate::models::FmsType;
 use crate::services::facility_transaction::FacilityTransaction;
 use crate::state::AppState;
@@ -39,7 +39,7 @@ pub async fn import_facility(
         facility.code,
         fms.connection_id,
         fms.fms_type as FmsType,
-        facility.name,
+        sanitize_label(&facility.name),
         facility.timezone,
         facility.supports_overlock,
         facility.supports_delinquency,
@@ -94,7 +94,7 @@ async fn insert_facility(
          )
          INSERT INTO fms_polls (facility_id, next_poll_at)
          SELECT id, $9 FROM facility",
-        facility.name,
+        sanitize_label(&facility.name),
         facility.timezone,
         facility.supports_overlock,
         facility.supports_delinquency,
@@ -109,7 +109,8 @@ async fn insert_facility(
     Ok(())
 }
 
-/// Also resets the poll's cursors, which mean nothing to another connection.
+/// Also resets the poll's cursors and the units' timestamps, which mean nothing to another
+/// connection: its records would be ignored as older.
 async fn update_facility(
     pool: &PgPool,
     facility_id: Uuid,
@@ -122,6 +123,11 @@ async fn update_facility(
              UPDATE fms_polls
              SET units_cursor = NULL, tasks_cursor = NULL
              WHERE facility_id = $1
+         ), reset_units AS (
+             UPDATE units
+             SET fms_updated_at = 'epoch'
+             WHERE facility_id = $1
+               AND (SELECT (fms_connection_id, fms_type) <> ($2, $3) FROM facilities WHERE id = $1)
          )
          UPDATE facilities
          SET fms_connection_id = $2, fms_type = $3, name = $4, timezone = $5,
@@ -130,7 +136,7 @@ async fn update_facility(
         facility_id,
         fms.connection_id,
         fms.fms_type as FmsType,
-        facility.name,
+        sanitize_label(&facility.name),
         facility.timezone,
         facility.supports_overlock,
         facility.supports_delinquency,

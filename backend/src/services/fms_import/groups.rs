@@ -4,7 +4,7 @@ use std::cmp::Ordering;
 
 use uuid::Uuid;
 
-use crate::fms::FmsUnit;
+use crate::fms::{FmsUnit, sanitize_label};
 use crate::services::facility_transaction::FacilityTransaction;
 use crate::services::unnest::collect_column;
 
@@ -15,7 +15,8 @@ struct UnitSortKey {
     number: String,
 }
 
-/// Stores the groups of `units`, and returns those that are new or changed.
+/// Stores the groups of `units`, and returns those that are new or changed. A record that is older
+/// than its unit's row is ignored, so it does not undo the renaming of its group.
 pub async fn upsert_groups(
     transaction: &mut FacilityTransaction,
     units: &[FmsUnit],
@@ -23,8 +24,10 @@ pub async fn upsert_groups(
     sqlx::query_scalar!(
         "INSERT INTO unit_groups AS g (facility_id, version, fms_id, name, sort_order)
          SELECT DISTINCT ON (fms_id) $1::uuid, $2::bigint, fms_id, name, sort_order
-         FROM UNNEST($3::text[], $4::text[], $5::int[], $6::timestamptz[])
-             AS r (fms_id, name, sort_order, updated_at)
+         FROM UNNEST($3::text[], $4::text[], $5::int[], $6::timestamptz[], $7::text[])
+             AS r (fms_id, name, sort_order, updated_at, unit_fms_id)
+         WHERE updated_at >= ALL (SELECT u.fms_updated_at FROM units u
+                                  WHERE u.facility_id = $1 AND u.fms_id = r.unit_fms_id)
          ORDER BY fms_id, updated_at DESC
          ON CONFLICT (facility_id, fms_id) DO UPDATE
          SET name = excluded.name, sort_order = excluded.sort_order
@@ -33,9 +36,10 @@ pub async fn upsert_groups(
         transaction.facility_id,
         transaction.version,
         collect_column(units, |unit| unit.group.id.as_str()) as _,
-        collect_column(units, |unit| unit.group.name.as_str()) as _,
+        collect_column(units, |unit| sanitize_label(&unit.group.name)) as _,
         collect_column(units, |unit| unit.group.sort_order) as _,
         collect_column(units, |unit| unit.updated_at) as _,
+        collect_column(units, |unit| unit.id.as_str()) as _,
     )
     .fetch_all(transaction.connection())
     .await

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::groups;
-use crate::fms::{FmsUnit, UnitListing};
+use crate::fms::{FmsUnit, UnitListing, sanitize_label};
 use crate::services::facility_transaction::FacilityTransaction;
 use crate::services::unnest::collect_column;
 
@@ -46,44 +46,52 @@ async fn upsert_units(
     transaction: &mut FacilityTransaction,
     units: &[FmsUnit],
 ) -> sqlx::Result<Vec<Uuid>> {
+    // Unchanged records are removed before the upsert, which would lock and log each of their rows.
+    // LIMIT keeps the join at one index lookup per record while a new facility has no statistics.
     sqlx::query_scalar!(
-        r#"WITH changed AS (
-               INSERT INTO units AS u (facility_id, fms_id, group_id, number, size, status,
-                                       delinquent, days_past_due, overlocked, deleted,
-                                       fms_walk_order, walk_order, fms_updated_at)
-               SELECT DISTINCT ON (r.fms_id)
-                      $1, r.fms_id, g.id, r.number, r.size, r.status,
-                      r.days_past_due > 0, r.days_past_due, r.overlocked, r.deleted,
-                      r.walk_order, 0, r.updated_at
+        r#"WITH record AS (
+               SELECT DISTINCT ON (r.fms_id) r.*, g.id AS group_id
                FROM UNNEST($2::text[], $3::text[], $4::text[], $5::text[], $6::unit_status[],
                            $7::int[], $8::bool[], $9::bool[], $10::int[], $11::timestamptz[])
                    AS r (fms_id, group_fms_id, number, size, status,
                          days_past_due, overlocked, deleted, walk_order, updated_at)
                JOIN unit_groups g ON g.facility_id = $1 AND g.fms_id = r.group_fms_id
                ORDER BY r.fms_id, r.updated_at DESC
+           ), changed AS (
+               SELECT r.*, coalesce(u.group_id, r.group_id) AS previous_group_id
+               FROM record r
+               LEFT JOIN LATERAL (SELECT * FROM units
+                                  WHERE facility_id = $1 AND fms_id = r.fms_id
+                                  LIMIT 1) u ON true
+               WHERE r.updated_at >= coalesce(u.fms_updated_at, '-infinity')
+                 AND (u.group_id, u.number, u.size, u.status, u.days_past_due, u.overlocked,
+                      u.deleted, u.fms_walk_order, u.fms_updated_at)
+                     IS DISTINCT FROM
+                     (r.group_id, r.number, r.size, r.status, r.days_past_due, r.overlocked,
+                      r.deleted, r.walk_order, r.updated_at)
+           ), upsert AS (
+               INSERT INTO units (facility_id, fms_id, group_id, number, size, status,
+                                  delinquent, days_past_due, overlocked, deleted,
+                                  fms_walk_order, walk_order, fms_updated_at)
+               SELECT $1, fms_id, group_id, number, size, status,
+                      days_past_due > 0, days_past_due, overlocked, deleted,
+                      walk_order, 0, updated_at
+               FROM changed
                ON CONFLICT (facility_id, fms_id) DO UPDATE
                SET group_id = excluded.group_id, number = excluded.number, size = excluded.size,
                    status = excluded.status, delinquent = excluded.delinquent,
                    days_past_due = excluded.days_past_due, overlocked = excluded.overlocked,
                    deleted = excluded.deleted, fms_walk_order = excluded.fms_walk_order,
                    fms_updated_at = excluded.fms_updated_at
-               WHERE excluded.fms_updated_at >= u.fms_updated_at
-                 AND (u.group_id, u.number, u.size, u.status, u.days_past_due, u.overlocked,
-                      u.deleted, u.fms_walk_order, u.fms_updated_at)
-                     IS DISTINCT FROM
-                     (excluded.group_id, excluded.number, excluded.size, excluded.status,
-                      excluded.days_past_due, excluded.overlocked, excluded.deleted,
-                      excluded.fms_walk_order, excluded.fms_updated_at)
-               RETURNING id, group_id
            )
            SELECT group_id AS "group_id!" FROM changed
            UNION
-           SELECT previous.group_id FROM units previous JOIN changed USING (id)"#,
+           SELECT previous_group_id FROM changed"#,
         transaction.facility_id,
         collect_column(units, |unit| unit.id.as_str()) as _,
         collect_column(units, |unit| unit.group.id.as_str()) as _,
-        collect_column(units, |unit| unit.number.as_str()) as _,
-        collect_column(units, |unit| unit.size.as_str()) as _,
+        collect_column(units, |unit| sanitize_label(&unit.number)) as _,
+        collect_column(units, |unit| sanitize_label(&unit.size)) as _,
         collect_column(units, |unit| unit.status) as _,
         collect_column(units, |unit| unit.days_past_due) as _,
         collect_column(units, |unit| unit.overlocked) as _,

@@ -5,7 +5,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use wiremock::ResponseTemplate;
 
-use super::documents::{build_facility, build_page};
+use super::documents::{build_facility, build_page, build_unit};
 use super::fixture::FmsFixture;
 use crate::support::ORG_ID;
 
@@ -88,6 +88,20 @@ async fn a_facility_of_a_removed_connection_moves_to_the_one_that_lists_it(pool:
     rediscover_facility(&fixture, &fixture.fms, json!({})).await;
 
     assert_eq!(fixture.query_strings(CONNECTION_IDS).await, ["main"]);
+}
+
+#[sqlx::test]
+async fn a_moved_facility_accepts_older_records_from_its_new_connection(pool: PgPool) {
+    let fixture = FmsFixture::start(pool).await;
+    fixture
+        .execute_sql("UPDATE facilities SET fms_connection_id = 'removed'")
+        .await;
+    rediscover_facility(&fixture, &fixture.fms, json!({})).await;
+    let fields = json!({ "number": "101A", "updated_at": "2026-06-01T00:00:00Z" });
+
+    fixture.poll_units(&[build_unit("101", fields)]).await;
+
+    assert_eq!(fixture.list_unit_numbers().await, ["101A"]);
 }
 
 #[sqlx::test]

@@ -1,5 +1,7 @@
 //! The fmsB responses that its simulator never gives.
 
+use std::time::Duration;
+
 use latchwalk_server::jobs::StepOutcome;
 use latchwalk_server::models::FmsType;
 use rstest::rstest;
@@ -92,6 +94,39 @@ async fn a_rejected_follow_up_makes_a_poll_due_at_once(pool: PgPool) {
     fixture.run_poll_step().await;
 
     fixture.post_follow_up(json!({})).await;
+
+    assert_eq!(fixture.run_poll_step().await, StepOutcome::Processed);
+}
+
+/// Holds a poll at its last write while the FMS rejects a follow-up.
+async fn reject_follow_up_during_poll(fixture: &FmsFixture) {
+    let unit_list = build_unit_list([true, false, true], "2027-01-01");
+    fixture.mock_route("POST", "/service$", unit_list).await;
+    let mut lock_holder = fixture.app.state.pool.begin().await.unwrap();
+    sqlx::query("SELECT FROM facilities FOR NO KEY UPDATE")
+        .execute(&mut *lock_holder)
+        .await
+        .unwrap();
+    tokio::join!(fixture.run_poll_step(), async {
+        while fixture.list_unit_numbers().await != ["101"] {
+            tokio::time::sleep(Duration::from_millis(10)).await;
+        }
+        fixture
+            .mock_route("POST", "/service$", build_xml_response(30, ""))
+            .await;
+        fixture.post_follow_up(json!({})).await;
+        lock_holder.rollback().await.unwrap();
+    });
+}
+
+#[sqlx::test]
+async fn a_follow_up_rejected_during_a_poll_makes_another_poll_due(pool: PgPool) {
+    let fixture = FmsFixture::start_with_type(pool, FmsType::FmsB).await;
+
+    let scenario = reject_follow_up_during_poll(&fixture);
+    tokio::time::timeout(Duration::from_secs(60), scenario)
+        .await
+        .unwrap();
 
     assert_eq!(fixture.run_poll_step().await, StepOutcome::Processed);
 }

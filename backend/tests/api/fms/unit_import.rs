@@ -147,3 +147,43 @@ async fn a_listing_from_before_an_overlock_does_not_undo_it(pool: PgPool) {
     let sql = "SELECT number FROM units WHERE overlocked";
     assert_eq!(fixture.query_strings(sql).await, ["101"]);
 }
+
+#[sqlx::test]
+async fn an_older_record_does_not_undo_the_renaming_of_its_group(pool: PgPool) {
+    let fixture = FmsFixture::start(pool).await;
+    let group = json!({ "id": "A", "name": "Annex", "sort_order": 1 });
+    let fields = json!({ "group": group, "updated_at": LISTING_TIME });
+    fixture.poll_units(&[build_unit("101", fields)]).await;
+
+    fixture.poll_units(&build_units(&["101"])).await;
+
+    let sql = "SELECT name FROM unit_groups";
+    assert_eq!(fixture.query_strings(sql).await, ["Annex"]);
+}
+
+#[sqlx::test]
+async fn a_poll_without_changes_locks_no_unit_row(pool: PgPool) {
+    let fixture = FmsFixture::start(pool).await;
+
+    fixture
+        .poll_units(&build_units(&["101", "102", "103"]))
+        .await;
+
+    // A row lock writes the transaction's id to xmax.
+    let sql = "SELECT number FROM units WHERE xmax = 0 ORDER BY number";
+    assert_eq!(fixture.query_strings(sql).await, ["101", "102", "103"]);
+}
+
+#[sqlx::test]
+async fn null_characters_are_removed_from_labels(pool: PgPool) {
+    let fixture = FmsFixture::start(pool).await;
+    let group = json!({ "id": "A", "name": "A\0", "sort_order": 1 });
+    let fields = json!({ "number": "104\0", "size": "5x5\0", "group": group });
+
+    fixture.poll_units(&[build_unit("104", fields)]).await;
+
+    let sql = "SELECT concat_ws(' ', name, number, size)
+               FROM units u JOIN unit_groups g ON g.id = group_id
+               WHERE NOT u.deleted";
+    assert_eq!(fixture.query_strings(sql).await, ["A 104 5x5"]);
+}
