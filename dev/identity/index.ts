@@ -1,5 +1,5 @@
 import express from 'express';
-import Provider from 'oidc-provider';
+import OidcProvider from 'oidc-provider';
 
 import { listen, LOOPBACK_HOST } from '../http/listen';
 import { createLoginRouter } from './loginPage';
@@ -34,7 +34,7 @@ export async function startIdentityProvider({
   const issuerServer = await listen(app, { port });
   const browserServer = await listen(app, { host: lanHost });
 
-  const provider = new Provider(
+  const provider = new OidcProvider(
     issuerServer.url,
     buildProviderConfiguration({ ...OIDC_CLIENT, redirect_uris: [callbackUrl] }, claimsByLogin),
   );

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import express, { type Router } from 'express';
-import type Provider from 'oidc-provider';
+import type OidcProvider from 'oidc-provider';
 
 import { renderPage } from '../http/renderPage';
 import { TEST_LOGINS } from './logins';
@@ -18,7 +18,7 @@ function renderLoginPage(): string {
 
 /** Serves the page of one-tap logins, and grants the requested scopes without a consent step. */
 export function createLoginRouter(
-  provider: Provider,
+  provider: OidcProvider,
   hasLogin: (login: string) => boolean,
 ): Router {
   const router = express.Router();
