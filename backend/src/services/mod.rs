@@ -4,6 +4,7 @@ pub mod access;
 pub mod audit;
 pub mod auth;
 pub mod changes;
+pub mod dates;
 pub mod delinquency;
 pub mod facilities;
 pub mod facility_transaction;

@@ -2,7 +2,7 @@
 
 use std::collections::HashMap;
 
-use chrono::{DateTime, Datelike, NaiveDate, Utc};
+use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -10,6 +10,7 @@ use super::records::load_completed_walks;
 use crate::error::{ApiError, ApiResult};
 use crate::models::{ErrorCode, WalkHistoryEntry, WalkHistoryPage, WalkHistoryQuery, WalkUser};
 use crate::services::access::FacilityAccess;
+use crate::services::dates::validate_year;
 use crate::services::report_mail::load_latest_sends;
 
 const PAGE_SIZE: usize = 20;
@@ -19,8 +20,12 @@ pub async fn list_walks(
     access: &FacilityAccess,
     query: &WalkHistoryQuery,
 ) -> ApiResult<WalkHistoryPage> {
-    validate_date("from", query.from)?;
-    validate_date("to", query.to)?;
+    if let Some(from) = query.from {
+        validate_year("from", from)?;
+    }
+    if let Some(to) = query.to {
+        validate_year("to", to)?;
+    }
     let cursor_time = match query.cursor {
         Some(cursor) => Some(load_cursor_time(connection, access.facility_id, cursor).await?),
         None => None,
@@ -72,17 +77,6 @@ pub async fn list_walks(
         users: list_walk_users(connection, access.facility_id).await?,
         next_cursor,
     })
-}
-
-/// chrono parses years that PostgreSQL cannot represent.
-fn validate_date(parameter: &str, date: Option<NaiveDate>) -> ApiResult<()> {
-    match date {
-        Some(date) if !(1..=9999).contains(&date.year()) => Err(ApiError::new(
-            ErrorCode::InvalidRequest,
-            format!("{parameter} is {date}; expected a year from 1 to 9999"),
-        )),
-        _ => Ok(()),
-    }
 }
 
 async fn load_cursor_time(

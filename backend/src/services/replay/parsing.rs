@@ -1,19 +1,15 @@
 //! Parses the items of a request separately, so that an invalid one affects only itself.
 
-use std::ops::RangeInclusive;
-
-use chrono::Datelike;
 use serde::Deserialize;
 use serde_json::value::RawValue;
 use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
 use crate::models::{ErrorCode, OutboxItem};
+use crate::services::dates::validate_year;
 
 const MAX_ITEM_COUNT: usize = 500;
 const MAX_MESSAGE_LENGTH: usize = 300;
-/// chrono parses years that PostgreSQL cannot store and RFC 3339 cannot express.
-const SUPPORTED_YEARS: RangeInclusive<i32> = 1..=9999;
 
 pub struct ParsedItem {
     pub id: Uuid,
@@ -64,17 +60,4 @@ fn convert_parse_error(error: &serde_json::Error) -> ApiError {
         .take(MAX_MESSAGE_LENGTH)
         .collect();
     ApiError::new(ErrorCode::InvalidRequest, message)
-}
-
-pub fn validate_year(field: &str, date: impl Datelike) -> ApiResult<()> {
-    if SUPPORTED_YEARS.contains(&date.year()) {
-        return Ok(());
-    }
-    Err(ApiError::new(
-        ErrorCode::InvalidRequest,
-        format!(
-            "{field} has year {}; expected {SUPPORTED_YEARS:?}",
-            date.year()
-        ),
-    ))
 }

@@ -6,13 +6,13 @@ use uuid::Uuid;
 
 use super::batch::Batch;
 use super::owners;
-use super::parsing::validate_year;
 use super::references::{FacilityUnits, UserWalks, require_same_record, require_task};
 use crate::error::{ApiError, ApiResult};
 use crate::models::{
     AuditAction, AuditDetails, ErrorCode, Owner, Permission, TaskComplete, TaskCreate, TaskState,
 };
 use crate::services::audit::NewAuditEvent;
+use crate::services::dates::validate_year;
 use crate::services::text::{MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH, validate_text};
 
 pub async fn create_task(
