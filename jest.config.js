@@ -25,6 +25,8 @@ const sharedConfig = {
 
 /** @type {import('jest').Config} */
 module.exports = {
+  // Each worker runs a backend, and they share PostgreSQL's default of 100 connections.
+  maxWorkers: 3,
   testTimeout: 120_000,
   projects: [
     {

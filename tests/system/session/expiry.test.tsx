@@ -33,7 +33,7 @@ describe('a session that expires with a walk and a note in the outbox', () => {
 
     await pressControl(/^OK/);
 
-    expect(await screen.findByText('1 of 5 checked')).toBeVisible();
+    expect(await screen.findByText('1 of 10 checked')).toBeVisible();
   });
 
   it('returns to the same screen after signing in again', async () => {
