@@ -17,13 +17,15 @@ use crate::state::AppState;
 
 /// Shorter than the 60 seconds after which reverse proxies commonly close an idle connection.
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(30);
+/// Coalesces a burst of writes, since each event costs queries here and a pull on the phone.
+const MIN_EVENT_INTERVAL: Duration = Duration::from_secs(1);
 /// A client has nothing to send but control frames.
 const MAX_INCOMING_BYTES: usize = 1024;
 
 /// Open a WebSocket of facility versions
 ///
 /// It sends one `FacilityVersionEvent` text frame per assigned facility at once, and another
-/// after each change. It closes when the session ends.
+/// after a change, at most once a second. It closes when the session ends.
 #[utoipa::path(
     get, path = "/live", operation_id = "openLiveUpdates", tag = "facilities",
     responses(
@@ -62,7 +64,10 @@ async fn stream_events(
     send_events(socket, &mut subscription).await?;
     loop {
         tokio::select! {
-            () = subscription.wait_for_change() => send_events(socket, &mut subscription).await?,
+            () = subscription.wait_for_change() => {
+                send_events(socket, &mut subscription).await?;
+                tokio::time::sleep(MIN_EVENT_INTERVAL).await;
+            }
             _ = heartbeat.tick() => {
                 anyhow::ensure!(!is_pong_pending, "no pong within {HEARTBEAT_INTERVAL:?}");
                 is_pong_pending = true;

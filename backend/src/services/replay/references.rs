@@ -63,10 +63,15 @@ pub struct FacilityUnits(HashSet<Uuid>);
 
 impl FacilityUnits {
     pub async fn load(batch: &mut Batch, unit_ids: &[Uuid]) -> sqlx::Result<Self> {
+        // One index lookup per id: a generic plan for `= ANY` compares every unit with every id.
         let ids = sqlx::query_scalar!(
-            "SELECT id
-             FROM units
-             WHERE id = ANY($1) AND facility_id = $2",
+            "SELECT stored.id
+             FROM UNNEST($1::uuid[]) AS requested (id),
+                  LATERAL (SELECT id, facility_id
+                           FROM units
+                           WHERE id = requested.id
+                           LIMIT 1) AS stored
+             WHERE stored.facility_id = $2",
             unit_ids,
             batch.access.facility_id,
         )
