@@ -5,10 +5,12 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 
+import { preventClippedViewScrolling } from './clipping';
 import { createPreviewServices } from './createPreviewServices';
 import { simulateFontScale } from './fontScale';
 
 simulateFontScale();
+preventClippedViewScrolling();
 
 void createPreviewServices().then((services) =>
   registerRootComponent(() => createElement(App, { services })),
