@@ -77,7 +77,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   const activeControllers = new Set<AbortController>();
   let isClosed = false;
 
-  async function exchange(config: AxiosRequestConfig, kind: RequestKind): Promise<AxiosResponse> {
+  async function sendWithTimeout(
+    config: AxiosRequestConfig,
+    kind: RequestKind,
+  ): Promise<AxiosResponse> {
     if (isClosed) throw new ApiError('unreachable', `${config.url}: the API client is closed`);
     const controller = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -101,25 +104,25 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     }
   }
 
-  async function send(config: AxiosRequestConfig, kind: RequestKind): Promise<unknown> {
+  async function sendAuthorized(config: AxiosRequestConfig, kind: RequestKind): Promise<unknown> {
     const token = options.getToken?.() ?? null;
     const headers = getAuthorizationHeaders(token);
     try {
-      return parseResponse(await exchange({ ...config, headers }, kind), kind);
+      return parseResponse(await sendWithTimeout({ ...config, headers }, kind), kind);
     } catch (error) {
       if (error instanceof ApiError && error.status === 401) options.onUnauthenticated?.(token);
       throw error;
     }
   }
 
-  async function request(
+  async function sendRequest(
     method: HttpMethod,
     template: string,
     input: UntypedInput = {},
   ): Promise<unknown> {
     const url = expandPath(template, input.path);
     try {
-      const data = await send(
+      const data = await sendAuthorized(
         { method, url, params: input.query, data: input.body },
         input.responseType ?? 'json',
       );
@@ -132,9 +135,12 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   }
 
   return {
-    request: request as ApiClient['request'],
+    request: sendRequest as ApiClient['request'],
     async uploadPhoto(body) {
-      const response = await send({ method: 'post', url: '/photos', data: body }, 'upload');
+      const response = await sendAuthorized(
+        { method: 'post', url: '/photos', data: body },
+        'upload',
+      );
       return response as Schemas['PhotoUploadResponse'];
     },
     getImageSource: (storagePath, size) => ({

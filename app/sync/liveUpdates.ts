@@ -27,9 +27,9 @@ export function subscribeToLiveUpdates(
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isSubscribed = true;
-  let socket = connect();
+  let socket = openSocket();
 
-  function connect(): { close(): void } {
+  function openSocket(): { close(): void } {
     return services.webSocket.connect(url, token, {
       onOpen() {
         failureCount = 0;
@@ -42,7 +42,7 @@ export function subscribeToLiveUpdates(
         if (!isSubscribed) return;
         failureCount += 1;
         reconnectTimer = setTimeout(() => {
-          socket = connect();
+          socket = openSocket();
         }, getRetryDelay(failureCount));
       },
     });

@@ -16,7 +16,7 @@ describe('a note added to unit 104 in airplane mode', () => {
     await screen.findByText(NOTE_TEXT);
   }
 
-  async function reconnect() {
+  async function reconnectDevice() {
     app.setOffline(false);
     await app.waitUntilSynced();
   }
@@ -36,12 +36,12 @@ describe('a note added to unit 104 in airplane mode', () => {
   });
 
   it('is no longer pending after reconnecting', async () => {
-    await reconnect();
+    await reconnectDevice();
     await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
   });
 
   it('is stored once after reconnecting', async () => {
-    await reconnect();
+    await reconnectDevice();
     const notes = await stack.query(
       'SELECT text, number FROM notes JOIN units ON units.id = unit_id',
     );
@@ -49,7 +49,7 @@ describe('a note added to unit 104 in airplane mode', () => {
   });
 
   it('has one note.added audit event after reconnecting', async () => {
-    await reconnect();
+    await reconnectDevice();
     const events = await stack.query("SELECT id FROM audit_events WHERE action = 'note.added'");
     expect(events).toHaveLength(1);
   });
