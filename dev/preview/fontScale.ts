@@ -10,6 +10,8 @@ import {
 
 import { FONT_SCALE_KEY } from './protocol';
 
+const DEFAULT_LINE_HEIGHT_RATIO = 1.2;
+
 interface ForwardRefComponent {
   render: (props: TextProps, ref: unknown) => ReactNode;
 }
@@ -25,10 +27,11 @@ function addFontScaling(component: ForwardRefComponent): void {
     const { fontScale } = useWindowDimensions();
     if (!allowFontScaling || fontScale === 1) return render(props, ref);
     const scale = Math.min(fontScale, maxFontSizeMultiplier ?? Infinity);
-    const { fontSize = 16, lineHeight } = StyleSheet.flatten(style) ?? {};
+    const { fontSize = 16, lineHeight = fontSize * DEFAULT_LINE_HEIGHT_RATIO } =
+      StyleSheet.flatten(style) ?? {};
     const scaledStyle = {
       fontSize: fontSize * scale,
-      lineHeight: lineHeight && lineHeight * scale,
+      lineHeight: lineHeight * scale,
     };
     return render({ ...props, style: [style, scaledStyle] }, ref);
   };
