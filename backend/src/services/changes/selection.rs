@@ -19,6 +19,9 @@ pub struct Selection {
     pub initial_ids: InitialIds,
     /// The page starts after this key.
     pub after: RowKey,
+    /// The later of `after` and the baseline. PostgreSQL starts an index scan at a row comparison
+    /// even where another condition on `version` is tighter.
+    pub changed_after: RowKey,
 }
 
 /// The records that are sent with their children whatever their versions.
@@ -36,17 +39,26 @@ impl Selection {
         cursor: &Cursor,
         now: DateTime<Utc>,
     ) -> sqlx::Result<Self> {
-        let initial_ids = if cursor.includes_initial_rows {
-            load_initial_ids(connection, access, cursor.baseline_version, now).await?
+        let position = cursor.position.unwrap_or_default();
+        let changed_after = position.max(RowKey {
+            version: cursor.baseline_version,
+            id: Uuid::max(),
+        });
+        let (initial_ids, after) = if cursor.includes_initial_rows {
+            (
+                load_initial_ids(connection, access, cursor.baseline_version, now).await?,
+                position,
+            )
         } else {
-            InitialIds::default()
+            (InitialIds::default(), changed_after)
         };
         Ok(Self {
             access,
             baseline_version: cursor.baseline_version,
             includes_initial_rows: cursor.includes_initial_rows,
             initial_ids,
-            after: cursor.position.unwrap_or_default(),
+            after,
+            changed_after,
         })
     }
 }

@@ -67,7 +67,7 @@ pub async fn list_unit_checks(
     connection: &mut PgConnection,
     selection: &Selection,
 ) -> sqlx::Result<Rows<UnitCheck>> {
-    // With $3 false the planner removes the OR, and reads one page of the version index instead of
+    // With $4 false the planner removes the OR, and reads one page of the version index instead of
     // sorting every check since the baseline. The walk is a subquery because, with stale
     // statistics, a join starts from the walks of every facility.
     let rows = sqlx::query!(
@@ -75,20 +75,21 @@ pub async fn list_unit_checks(
                   c.issue_reasons AS "issue_reasons: Vec<IssueReason>",
                   c.item_results AS "item_results: Json<BTreeMap<String, ItemResult>>", c.checked_at
            FROM unit_checks c
-           WHERE ((c.facility_id = $1 AND c.version > $2) OR ($3 AND c.walk_id = ANY($4)))
-               AND (SELECT user_id = $5 OR (state = 'completed' AND c.result = 'issue')
+           WHERE ((c.facility_id = $1 AND (c.version, c.id) > ($2, $3))
+                  OR ($4 AND c.walk_id = ANY($5) AND (c.version, c.id) > ($6, $7)))
+               AND (SELECT user_id = $8 OR (state = 'completed' AND c.result = 'issue')
                     FROM walks
                     WHERE id = c.walk_id)
-               AND (c.version, c.id) > ($6, $7)
            ORDER BY c.version, c.id
-           LIMIT $8"#,
+           LIMIT $9"#,
         selection.access.facility_id,
-        selection.baseline_version,
+        selection.changed_after.version,
+        selection.changed_after.id,
         selection.includes_initial_rows,
         &selection.initial_ids.walks,
-        selection.access.user_id,
         selection.after.version,
         selection.after.id,
+        selection.access.user_id,
         ROW_LIMIT,
     )
     .fetch_all(connection)

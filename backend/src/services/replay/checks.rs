@@ -90,7 +90,9 @@ async fn upsert_checks(batch: &mut Batch, items: &[&CheckItem]) -> sqlx::Result<
         "INSERT INTO unit_checks (facility_id, version, walk_id, unit_id, result, issue_reasons,
                                   item_results, checked_at)
          SELECT $1, $2, walk_id, unit_id, result,
-                ARRAY(SELECT jsonb_array_elements_text(issue_reasons))::issue_reason[],
+                CASE WHEN issue_reasons = '[]' THEN '{}'
+                     ELSE ARRAY(SELECT jsonb_array_elements_text(issue_reasons))::issue_reason[]
+                END,
                 item_results, checked_at
          FROM UNNEST($3::uuid[], $4::uuid[], $5::check_result[], $6::jsonb[], $7::jsonb[],
                      $8::timestamptz[])
