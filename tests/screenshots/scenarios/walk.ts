@@ -31,6 +31,7 @@ async function captureSearch(app: AppDriver): Promise<void> {
   await app.fillField('Search units', 'rv outdoor');
   await app.captureScreen('walk-runner-long-number');
   await app.pressControl('Close search');
+  await app.captureScreen('walk-runner-search-closed');
 }
 
 async function captureSummary(app: AppDriver): Promise<void> {
