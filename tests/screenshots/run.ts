@@ -4,12 +4,11 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { execa } from 'execa';
 import mapConcurrently from 'p-map';
 import type { Browser } from 'playwright-core';
 
+import { exportPreview } from '../../dev/exportPreview';
 import { buildBackend } from '../../dev/stack/backendProcess';
-import { DEV_DIRECTORY } from '../../dev/stack/paths';
 import { launchChromium } from '../support/launchChromium';
 import { runScenario, type Scenario } from './runScenario';
 import { VARIANTS } from './variants';
@@ -31,9 +30,7 @@ const { values: options } = parseArgs({
 
 async function buildPreview(): Promise<string> {
   await buildBackend();
-  // Only a development bundle logs React's warnings.
-  await execa({ cwd: DEV_DIRECTORY, stdio: 'inherit' })`expo export --platform web --dev`;
-  return path.join(DEV_DIRECTORY, 'dist');
+  return exportPreview();
 }
 
 async function captureScenario(
