@@ -20,17 +20,24 @@ function selectEntriesToRetry(sql: SqlConnection, group: FailureGroup): Promise<
 }
 
 /** The server stores each rejection under the item's id, so a retry needs a new one. */
-export function retryFailures(context: SyncContext, group: FailureGroup): Promise<void> {
-  return commitChange(context, async (sql) => {
-    const entries = await selectEntriesToRetry(sql, group);
-    const retries = entries.map(({ id }) => ({ id, newId: context.services.crypto.createUuid() }));
-    await sql.runAsync(
-      `UPDATE outbox
+export async function requeueEntries(
+  context: SyncContext,
+  sql: SqlConnection,
+  entries: readonly OutboxEntry[],
+): Promise<void> {
+  const retries = entries.map(({ id }) => ({ id, newId: context.services.crypto.createUuid() }));
+  await sql.runAsync(
+    `UPDATE outbox
        SET id = retry.value ->> 'newId', state = 'pending', error_code = NULL, last_error = NULL
        FROM json_each(?) AS retry
        WHERE outbox.id = retry.value ->> 'id'`,
-      [JSON.stringify(retries)],
-    );
+    [JSON.stringify(retries)],
+  );
+}
+
+export function retryFailures(context: SyncContext, group: FailureGroup): Promise<void> {
+  return commitChange(context, async (sql) => {
+    await requeueEntries(context, sql, await selectEntriesToRetry(sql, group));
     return { change: OUTBOX_CHANGE };
   });
 }

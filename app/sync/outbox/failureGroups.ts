@@ -37,13 +37,14 @@ function getGroupKey(entry: OutboxEntry, failedTaskIds: ReadonlySet<string | nul
     : `entry/${entry.id}`;
 }
 
-function groupFailures(failed: readonly OutboxEntry[]): FailureGroup[] {
+function groupFailures(
+  failed: readonly OutboxEntry[],
+  unsentStarts: readonly OutboxEntry[],
+): FailureGroup[] {
   const failedTaskIds = new Set(
     failed.filter(({ kind }) => kind === 'task.create').map((entry) => entry.taskId),
   );
-  const failedWalkIds = new Set(
-    failed.filter(({ kind }) => kind === 'walk.start').map((entry) => entry.walkId),
-  );
+  const unsentWalkIds = new Set(unsentStarts.map((entry) => entry.walkId));
   const groups = new Map<string, FailureGroup>();
   for (const entry of failed) {
     const key = getGroupKey(entry, failedTaskIds);
@@ -56,7 +57,7 @@ function groupFailures(failed: readonly OutboxEntry[]): FailureGroup[] {
     };
     const isWalkUnavailable =
       entry.errorCode === 'walk_completed' ||
-      (entry.errorCode === 'walk_not_found' && !failedWalkIds.has(entry.walkId));
+      (entry.errorCode === 'walk_not_found' && !unsentWalkIds.has(entry.walkId));
     group.canSaveAsSeparateWalk ||= isWalkUnavailable && WALK_CONTENT_KINDS.includes(entry.kind);
     group.canRetry ||= !FINAL_FAILURE_CODES.includes(entry.errorCode);
     group.entries.push(entry);
@@ -66,5 +67,11 @@ function groupFailures(failed: readonly OutboxEntry[]): FailureGroup[] {
 }
 
 export async function readFailureGroups(sql: SqlConnection): Promise<FailureGroup[]> {
-  return groupFailures(await selectEntries(sql, { where: "state = 'failed'", params: [] }));
+  return groupFailures(
+    await selectEntries(sql, { where: "state = 'failed'", params: [] }),
+    await selectEntries(sql, {
+      where: "kind = 'walk.start' AND state != 'acknowledged'",
+      params: [],
+    }),
+  );
 }

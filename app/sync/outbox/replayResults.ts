@@ -6,6 +6,7 @@ import { commitChange } from '../commitChange';
 import { getOperationsChange, OUTBOX_CHANGE } from '../dataChange';
 import type { SyncContext } from '../syncContext';
 import { createEntry } from './enqueue';
+import { requeueEntries } from './failureActions';
 import {
   deleteEntries,
   filterByIds,
@@ -51,6 +52,18 @@ async function updateUploads(
   }
 }
 
+/** Items that were in flight when their failed start was retried reached the server before it. */
+async function requeuePrematureItems(
+  context: SyncContext,
+  sql: SqlConnection,
+  start: OutboxEntry,
+): Promise<OutboxEntry[]> {
+  const where = "walk_id = ? AND state = 'failed' AND error_code = 'walk_not_found'";
+  const entries = await selectEntries(sql, { where, params: [start.walkId] });
+  await requeueEntries(context, sql, entries);
+  return entries;
+}
+
 export function recordResults(
   context: SyncContext,
   results: readonly ReplayResult[],
@@ -69,12 +82,13 @@ export function recordResults(
     await updateUploads(context, sql, acknowledged);
 
     const start = acknowledged.find((entry) => entry.kind === 'walk.start');
+    const requeued = start ? await requeuePrematureItems(context, sql, start) : [];
     const serverWalkId = accepted.find((result) => result.id === start?.id)?.walkId;
     if (start && serverWalkId && serverWalkId !== start.payload.walkId) {
       await redirectWalk(sql, start.payload.walkId, serverWalkId);
       return { change: OUTBOX_CHANGE };
     }
-    return { change: getOperationsChange([...acknowledged, ...failed]) };
+    return { change: getOperationsChange([...acknowledged, ...failed, ...requeued]) };
   });
 }
 
