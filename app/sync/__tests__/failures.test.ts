@@ -12,6 +12,7 @@ import {
   buildWalkComplete,
 } from '@tests/support/operations';
 import { startFakeApiClient } from '@tests/support/SyncClient';
+import { waitUntil } from '@tests/support/waitUntil';
 
 import { startSyncedWalk } from './walkSetup';
 
@@ -169,6 +170,24 @@ describe('a walk whose start was rejected', () => {
     await client.sync.retryFailures(contentGroup);
     await client.drainOutbox();
     expect(api.appliedItems.map((item) => item.kind)).toEqual(['walk.start', 'unit.check']);
+  });
+
+  it('resends an item that was in flight when the start was retried', async () => {
+    const { api, client, startGroup } = await rejectStart();
+    api.getRejection = ({ kind }) =>
+      kind !== 'walk.start' && api.appliedItems.length === 0 ? 'walk_not_found' : undefined;
+    const requestCount = api.getRequests('/outbox/replay').length;
+    const releaseRequests = api.holdRequests('/outbox/replay');
+    await client.enqueue(buildWalkComplete(startGroup.lead.walkId));
+    await waitUntil(() => api.getRequests('/outbox/replay').length > requestCount);
+    await client.sync.retryFailures(startGroup);
+    releaseRequests();
+    await client.drainOutbox();
+    expect(api.appliedItems.map((item) => item.kind)).toEqual([
+      'walk.start',
+      'unit.check',
+      'walk.complete',
+    ]);
   });
 
   it('offers a separate walk only once the start is discarded', async () => {
