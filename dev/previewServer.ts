@@ -5,7 +5,7 @@ import { parse as parseCookies } from 'cookie';
 import express from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
-import { listen } from './http/listen';
+import { startHttpServer } from './http/startHttpServer';
 import { renderPage } from './http/renderPage';
 import { API_PATH, AUTHORIZATION_COOKIE, SIGN_IN_CHANNEL, SIGN_IN_PATH } from './preview/protocol';
 
@@ -71,7 +71,7 @@ export async function startPreviewServer(options: PreviewServerOptions): Promise
       : express.static(app.bundleDirectory, { dotfiles: 'allow' }),
   );
 
-  const httpServer = await listen(server, { port });
+  const httpServer = await startHttpServer(server, { port });
   // Closing a server waits for its upgraded sockets, but does not end them.
   const upgradedSockets = new Set<Duplex>();
   httpServer.server.on('upgrade', (_request, socket) => {

@@ -1,4 +1,4 @@
-import { listen } from '../http/listen';
+import { startHttpServer } from '../http/startHttpServer';
 import { createControlServer } from './controlServer';
 import { createFmsAServer } from './fmsAServer';
 import { createFmsBServer, FMS_B_USERNAME } from './fmsBServer';
@@ -32,7 +32,7 @@ export async function startFmsSimulators({
     facilities.filter((facility) => facility.fmsType === fmsType);
   const fmsA = await startSimulator(createFmsAServer, selectFacilities('fmsA'));
   const fmsB = await startSimulator(createFmsBServer, selectFacilities('fmsB'));
-  const control = await listen(createControlServer({ fmsA, fmsB }), { port: controlPort });
+  const control = await startHttpServer(createControlServer({ fmsA, fmsB }), { port: controlPort });
   return {
     fmsA,
     fmsB: Object.assign(fmsB, { username: FMS_B_USERNAME }),

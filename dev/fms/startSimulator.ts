@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Express } from 'express';
 
-import { listen } from '../http/listen';
+import { startHttpServer } from '../http/startHttpServer';
 import { FaultInjector } from './faultInjector';
 import { FmsStore } from './fmsStore';
 import type { FacilitySeed } from './types';
@@ -25,7 +25,7 @@ export async function startSimulator(
   const store = new FmsStore(facilities);
   const faults = new FaultInjector();
   const secret = randomUUID();
-  const { url, stop } = await listen(createServer(store, faults, secret));
+  const { url, stop } = await startHttpServer(createServer(store, faults, secret));
   return Object.assign(store, {
     url,
     secret,

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import getPort from 'get-port';
 
-import { LOOPBACK_HOST } from './listen';
+import { LOOPBACK_HOST } from './startHttpServer';
 
 /**
  * Finds a port for a server whose URL is needed before it starts. The port is below the ephemeral

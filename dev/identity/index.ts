@@ -1,7 +1,7 @@
 import express from 'express';
 import OidcProvider from 'oidc-provider';
 
-import { listen, LOOPBACK_HOST } from '../http/listen';
+import { LOOPBACK_HOST, startHttpServer } from '../http/startHttpServer';
 import { createLoginRouter } from './loginPage';
 import { TEST_LOGINS, type LoginClaims } from './logins';
 import { buildProviderConfiguration } from './providerConfiguration';
@@ -31,8 +31,8 @@ export async function startIdentityProvider({
     Object.entries(TEST_LOGINS).map(([login, { claims }]) => [login, claims]),
   );
   const app = express();
-  const issuerServer = await listen(app, { port });
-  const browserServer = await listen(app, { host: lanHost });
+  const issuerServer = await startHttpServer(app, { port });
+  const browserServer = await startHttpServer(app, { host: lanHost });
 
   const provider = new OidcProvider(
     issuerServer.url,

@@ -1,4 +1,4 @@
-import { listen } from '../http/listen';
+import { startHttpServer } from '../http/startHttpServer';
 import { createMailbox } from './mailbox';
 import { type SmtpServer, type SmtpServerOptions, startSmtpServer } from './smtpServer';
 
@@ -15,7 +15,9 @@ export interface MailServer extends SmtpServer {
 /** Starts an SMTP server that keeps its mail in memory, and a page to read it, both on loopback. */
 export async function startMailServer(options: MailServerOptions = {}): Promise<MailServer> {
   const smtp = await startSmtpServer(options);
-  const mailbox = await listen(createMailbox(smtp.messages), { port: options.mailboxPort });
+  const mailbox = await startHttpServer(createMailbox(smtp.messages), {
+    port: options.mailboxPort,
+  });
   return {
     ...smtp,
     mailboxUrl: mailbox.url,

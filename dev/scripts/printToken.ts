@@ -1,5 +1,5 @@
 /** `npm run -s dev:token -- LOGIN`: signs in to the running development backend. */
-import { LOOPBACK_HOST } from '../http/listen';
+import { LOOPBACK_HOST } from '../http/startHttpServer';
 import { signIn } from '../identity/signIn';
 import { DEV_PORTS } from './ports';
 

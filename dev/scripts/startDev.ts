@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { execa } from 'execa';
 import { lanNetwork } from 'lan-network';
 
-import { LOOPBACK_HOST } from '../http/listen';
+import { LOOPBACK_HOST } from '../http/startHttpServer';
 import { TEST_LOGINS } from '../identity/logins';
 import { SIGN_IN_PATH } from '../preview/protocol';
 import { startPreviewServer } from '../previewServer';

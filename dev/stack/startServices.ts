@@ -8,7 +8,7 @@ import { stringify } from 'smol-toml';
 import type { Schemas } from '../../app/api/types';
 import { sampleFacilities, startFmsSimulators, type FmsSimulators } from '../fms';
 import { findFreePort } from '../http/findFreePort';
-import { LOOPBACK_HOST } from '../http/listen';
+import { LOOPBACK_HOST } from '../http/startHttpServer';
 import { startIdentityProvider, type IdentityProvider } from '../identity';
 import { authorizeLogin, signIn } from '../identity/signIn';
 import { startMailServer, type MailServer } from '../mail';

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 
 import { findFreePort } from '../../dev/http/findFreePort';
-import { LOOPBACK_HOST } from '../../dev/http/listen';
+import { LOOPBACK_HOST } from '../../dev/http/startHttpServer';
 import { SIGN_IN_PATH } from '../../dev/preview/protocol';
 import { startPreviewServer } from '../../dev/previewServer';
 import { loadSampleWalks } from '../../dev/samples/loadSampleWalks';

@@ -12,7 +12,7 @@ export interface HttpServer {
 }
 
 /** Serves `handler`, by default on a free loopback port. */
-export async function listen(
+export async function startHttpServer(
   handler: RequestListener,
   { host = LOOPBACK_HOST, port = 0 }: { host?: string; port?: number } = {},
 ): Promise<HttpServer> {
