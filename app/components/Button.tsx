@@ -29,12 +29,10 @@ const singleLineProps = {
   maxFontSizeMultiplier: 1.3,
 };
 
-export type ButtonVariant = keyof typeof variants;
-
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: ButtonVariant;
+  variant?: keyof typeof variants;
   size?: keyof typeof sizes;
   icon?: IconName;
   isDisabled?: boolean;

@@ -13,7 +13,6 @@ interface CardProps {
   accessory?: ReactNode;
   onPress?: () => void;
   accessibilityLabel?: string;
-  isSelected?: boolean;
   className?: string;
   children?: ReactNode;
 }
@@ -23,12 +22,11 @@ export function Card({
   accessory,
   onPress,
   accessibilityLabel,
-  isSelected,
   className,
   children,
 }: CardProps): ReactElement {
   const containerProps = {
-    className: clsx('gap-3 rounded-card p-4', isSelected ? 'bg-selected' : 'bg-surface', className),
+    className: clsx('gap-3 rounded-card bg-surface p-4', className),
     style: shadows.card,
   };
   const content = (
@@ -39,12 +37,7 @@ export function Card({
   );
   if (!onPress) return <View {...containerProps}>{content}</View>;
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      aria-selected={isSelected}
-      onPress={() => onPress()}
-      {...containerProps}
-    >
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} {...containerProps}>
       {content}
     </Touchable>
   );

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import type { Tone } from '@/theme';
 
-import { Button, type ButtonVariant } from './Button';
+import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { FadeIn } from './FadeIn';
 import type { IconName } from './Icon';
@@ -18,8 +18,6 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
-  /** Defaults to `danger` for the red tone, else to `primary`. */
-  confirmVariant?: ButtonVariant;
   cancelLabel?: string;
   /** Shows a spinner and blocks canceling, since the action is already under way. */
   isLoading?: boolean;
@@ -37,7 +35,6 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  confirmVariant = tone === 'red' ? 'danger' : 'primary',
   cancelLabel = 'Cancel',
   isLoading = false,
   isConfirmDisabled = false,
@@ -79,7 +76,7 @@ export function ConfirmDialog({
               />
               <Button
                 label={confirmLabel}
-                variant={confirmVariant}
+                variant={tone === 'red' ? 'danger' : 'primary'}
                 isLoading={isLoading}
                 isDisabled={isConfirmDisabled}
                 onPress={onConfirm}

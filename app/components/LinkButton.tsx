@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { ColorName } from '@/theme';
-
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -10,7 +8,6 @@ interface LinkButtonProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
-  color?: ColorName;
   accessibilityLabel?: string;
 }
 
@@ -22,7 +19,6 @@ export function LinkButton({
   label,
   onPress,
   icon,
-  color = 'accent',
   accessibilityLabel = label,
 }: LinkButtonProps): ReactElement {
   return (
@@ -31,8 +27,8 @@ export function LinkButton({
       onPress={() => onPress()}
       className="-mx-2 -my-3 min-h-12 min-w-12 flex-row items-center gap-1.5 px-2"
     >
-      {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="label" color={color}>
+      {icon && <Icon name={icon} size={18} color="accent" />}
+      <Text variant="label" color="accent">
         {label}
       </Text>
     </Touchable>

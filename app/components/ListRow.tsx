@@ -45,11 +45,9 @@ export function RowContent({
 
 interface ListRowProps extends RowContentProps {
   onPress?: () => void;
-  /** Defaults to the row's text. */
-  accessibilityLabel?: string;
 }
 
-export function ListRow({ onPress, accessibilityLabel, ...content }: ListRowProps): ReactElement {
+export function ListRow({ onPress, ...content }: ListRowProps): ReactElement {
   const className = 'min-h-[52px] justify-center px-4 py-3';
   if (!onPress) {
     return (
@@ -59,7 +57,7 @@ export function ListRow({ onPress, accessibilityLabel, ...content }: ListRowProp
     );
   }
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} className={className}>
+    <Touchable onPress={() => onPress()} className={className}>
       <RowContent hasChevron {...content} />
     </Touchable>
   );

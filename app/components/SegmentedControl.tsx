@@ -30,10 +30,8 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** `tab` switches views; `radio` chooses a value. */
   role?: 'radio' | 'tab';
-  isDisabled?: boolean;
   /** Required in a row, where Yoga would give growing segments the row's whole width. */
   isContentSized?: boolean;
-  className?: string;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -42,9 +40,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   role = 'radio',
-  isDisabled = false,
   isContentSized = false,
-  className,
 }: SegmentedControlProps<Value>): ReactElement {
   const isLargeText = useIsLargeText();
   return (
@@ -54,7 +50,6 @@ export function SegmentedControl<Value extends string>({
       className={clsx(
         'max-w-full flex-row rounded-field bg-inset px-1',
         isLargeText && 'flex-wrap',
-        className,
       )}
     >
       {options.map((option) => {
@@ -66,7 +61,6 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={role === 'radio' ? isSelected : undefined}
             aria-selected={role === 'tab' ? isSelected : undefined}
-            disabled={isDisabled}
             onPress={() => onChange(option.value)}
             className={clsx('min-w-12 shrink py-1', !isContentSized && 'grow')}
           >

@@ -18,7 +18,7 @@ export type SqlValue = string | number | boolean | null;
 /** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
 export interface SqlConnection {
   execAsync(sql: string): Promise<void>;
-  runAsync(sql: string, params: SqlValue[]): Promise<{ changes: number; lastInsertRowId: number }>;
+  runAsync(sql: string, params: SqlValue[]): Promise<{ changes: number }>;
   getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
   getFirstAsync<Row>(sql: string, params: SqlValue[]): Promise<Row | null>;
   closeAsync(): Promise<void>;

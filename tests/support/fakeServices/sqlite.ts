@@ -41,11 +41,7 @@ export function createFakeSqlite(directory: string): FakeSqlite {
 
     return {
       execAsync: (sql) => executeStatement(sql, () => void database.exec(sql)),
-      runAsync: (sql, params) =>
-        executeStatement(sql, () => {
-          const { changes, lastInsertRowid } = bindStatement(sql, params).run();
-          return { changes, lastInsertRowId: Number(lastInsertRowid) };
-        }),
+      runAsync: (sql, params) => executeStatement(sql, () => bindStatement(sql, params).run()),
       getAllAsync: <Row>(sql: string, params: SqlValue[]) =>
         executeStatement(sql, () => bindStatement(sql, params).all() as Row[]),
       getFirstAsync: <Row>(sql: string, params: SqlValue[]) =>
