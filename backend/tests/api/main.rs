@@ -3,5 +3,6 @@
 mod accounts;
 mod fms;
 mod reports;
+mod server;
 mod support;
 mod sync;

@@ -12,7 +12,7 @@ async fn list_has_only_assigned_facilities(pool: PgPool) {
 
     let response = app.get_json(&user, "/facilities").await;
 
-    assert_eq!(collect_field(&response.body, "id"), [json!(facility.id)]);
+    assert_eq!(select_values(&response.body, "/id"), json!([facility.id]));
 }
 
 #[sqlx::test]

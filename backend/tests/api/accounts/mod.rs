@@ -1,9 +1,7 @@
-mod cleanup;
-mod configuration;
+//! Sign-in, sessions, and the facilities and units that a session can read.
+
 mod facilities;
-mod job_loop;
 mod live;
-mod middleware;
 mod rate_limits;
 mod sessions;
 mod sign_in;

@@ -35,7 +35,7 @@ async fn groups_come_in_sort_order(pool: PgPool) {
 
     let response = app.get_json(&user, &build_groups_path(&facility)).await;
 
-    assert_eq!(collect_field(&response.body, "name"), ["Z", "A"]);
+    assert_eq!(select_values(&response.body, "/name"), json!(["Z", "A"]));
 }
 
 #[sqlx::test]
@@ -57,8 +57,8 @@ async fn page_leaves_out_deleted_units(pool: PgPool) {
     let response = app.get_json(&user, &build_units_path(&facility, "")).await;
 
     assert_eq!(
-        collect_field(&response.body["units"], "number"),
-        ["101", "103"]
+        select_values(&response.body["units"], "/number"),
+        json!(["101", "103"])
     );
 }
 
@@ -73,8 +73,8 @@ async fn pages_follow_the_walk_order(pool: PgPool) {
         .await;
 
     assert_eq!(
-        collect_field(&response.body["units"], "number"),
-        ["103", "102"]
+        select_values(&response.body["units"], "/number"),
+        json!(["103", "102"])
     );
 }
 

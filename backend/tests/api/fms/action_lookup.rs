@@ -55,7 +55,7 @@ async fn an_action_is_audited_when_a_repeated_lookup_finds_it(pool: PgPool) {
 
     run_lookup(&fixture, 60, build_applied_action()).await;
 
-    assert_eq!(fixture.list_audit_actions().await, ["overlock.applied"]);
+    assert_eq!(fixture.app.list_audit_actions().await, ["overlock.applied"]);
 }
 
 #[sqlx::test]
@@ -82,5 +82,5 @@ async fn a_second_resolution_adds_no_audit_event(pool: PgPool) {
     .await
     .unwrap();
 
-    assert_eq!(fixture.list_audit_actions().await, ["overlock.applied"]);
+    assert_eq!(fixture.app.list_audit_actions().await, ["overlock.applied"]);
 }

@@ -39,7 +39,7 @@ async fn only_facilities_with_a_canonical_timezone_are_imported(pool: PgPool) {
     run_discovery(&fixture, &fixture.fms, &facilities).await;
 
     let sql = "SELECT code FROM facilities WHERE fms_synced_at IS NULL";
-    assert_eq!(fixture.query_strings(sql).await, ["canonical"]);
+    assert_eq!(fixture.app.query_strings(sql).await, ["canonical"]);
 }
 
 #[sqlx::test]
@@ -75,25 +75,27 @@ async fn a_second_connection_cannot_take_over_a_facility_code(pool: PgPool) {
 
     rediscover_facility(&fixture, &second_fms, json!({})).await;
 
-    assert_eq!(fixture.query_strings(CONNECTION_IDS).await, ["main"]);
+    assert_eq!(fixture.app.query_strings(CONNECTION_IDS).await, ["main"]);
 }
 
 #[sqlx::test]
 async fn a_facility_of_a_removed_connection_moves_to_the_one_that_lists_it(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     fixture
+        .app
         .execute_sql("UPDATE facilities SET fms_connection_id = 'removed'")
         .await;
 
     rediscover_facility(&fixture, &fixture.fms, json!({})).await;
 
-    assert_eq!(fixture.query_strings(CONNECTION_IDS).await, ["main"]);
+    assert_eq!(fixture.app.query_strings(CONNECTION_IDS).await, ["main"]);
 }
 
 #[sqlx::test]
 async fn a_moved_facility_accepts_older_records_from_its_new_connection(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     fixture
+        .app
         .execute_sql("UPDATE facilities SET fms_connection_id = 'removed'")
         .await;
     rediscover_facility(&fixture, &fixture.fms, json!({})).await;

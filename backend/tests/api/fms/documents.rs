@@ -3,19 +3,13 @@
 use serde_json::{Value, json};
 use wiremock::ResponseTemplate;
 
+use crate::support::merge_fields;
+
 /// The start time of `FakeClock`, at which the fixture's units were last updated.
 pub const START_TIME: &str = "2027-01-08T14:00:00Z";
 pub const LISTING_TIME: &str = "2027-01-08T14:00:05Z";
 pub const ACTION_TIME: &str = "2027-01-08T14:00:10Z";
 pub const PAID_MESSAGE: &str = "Balance was paid in full today.";
-
-pub fn merge_fields(mut document: Value, fields: Value) -> Value {
-    document
-        .as_object_mut()
-        .unwrap()
-        .extend(fields.as_object().unwrap().clone());
-    document
-}
 
 pub fn build_response(status: u16, body: Value) -> ResponseTemplate {
     ResponseTemplate::new(status).set_body_json(body)

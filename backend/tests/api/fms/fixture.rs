@@ -9,13 +9,15 @@ use latchwalk_server::fms::FmsClient;
 use latchwalk_server::jobs::{self, StepOutcome};
 use latchwalk_server::models::{FmsType, Permissions};
 use serde_json::{Value, json};
-use sqlx::{Decode, PgPool, Postgres, Type};
+use sqlx::PgPool;
 use uuid::Uuid;
 use wiremock::matchers::{method, path_regex};
 use wiremock::{Mock, MockServer, Request, Respond, ResponseTemplate};
 
-use super::documents::{build_applied_action, build_page, build_units, merge_fields};
-use crate::support::{ALL_PERMISSIONS, JsonResponse, ORG_ID, TestApp, TestFacility, TestUser};
+use super::documents::{build_applied_action, build_page, build_units};
+use crate::support::{
+    ALL_PERMISSIONS, JsonResponse, ORG_ID, TestApp, TestFacility, TestUser, merge_fields,
+};
 
 pub const POLL_INTERVAL_SECONDS: u32 = 60;
 
@@ -73,6 +75,7 @@ impl FmsFixture {
             next_priority: AtomicU8::new(u8::MAX),
         };
         fixture
+            .app
             .execute_sql("INSERT INTO fms_polls SELECT id, 'epoch' FROM facilities")
             .await;
         fixture
@@ -156,44 +159,22 @@ impl FmsFixture {
         assert_eq!(response.body["results"][0]["status"], "applied");
     }
 
-    pub async fn execute_sql(&self, sql: &'static str) {
-        sqlx::query(sql)
-            .execute(&self.app.state.pool)
-            .await
-            .unwrap();
-    }
-
-    pub async fn query_column<Column>(&self, sql: &'static str) -> Vec<Column>
-    where
-        Column: for<'row> Decode<'row, Postgres> + Type<Postgres> + Send + Unpin,
-    {
-        sqlx::query_scalar(sql)
-            .fetch_all(&self.app.state.pool)
-            .await
-            .unwrap()
-    }
-
-    pub async fn query_strings(&self, sql: &'static str) -> Vec<String> {
-        self.query_column(sql).await
-    }
-
     pub async fn list_unit_numbers(&self) -> Vec<String> {
-        self.query_strings("SELECT number FROM units WHERE NOT deleted ORDER BY walk_order")
-            .await
-    }
-
-    pub async fn list_audit_actions(&self) -> Vec<String> {
-        self.query_strings("SELECT action::text FROM audit_events ORDER BY sequence_number")
+        self.app
+            .query_strings("SELECT number FROM units WHERE NOT deleted ORDER BY walk_order")
             .await
     }
 
     pub async fn list_action_states(&self) -> Vec<String> {
-        self.query_strings("SELECT fms_state::text FROM delinquency_actions")
+        self.app
+            .query_strings("SELECT fms_state::text FROM delinquency_actions")
             .await
     }
 
     pub async fn get_facility_version(&self) -> i64 {
-        self.query_column("SELECT version FROM facility_versions")
-            .await[0]
+        sqlx::query_scalar("SELECT version FROM facility_versions")
+            .fetch_one(&self.app.state.pool)
+            .await
+            .unwrap()
     }
 }

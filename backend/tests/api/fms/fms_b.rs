@@ -1,7 +1,5 @@
 //! The fmsB responses that its simulator never gives.
 
-use std::time::Duration;
-
 use latchwalk_server::jobs::StepOutcome;
 use latchwalk_server::models::FmsType;
 use rstest::rstest;
@@ -11,6 +9,7 @@ use wiremock::ResponseTemplate;
 
 use super::documents::LISTING_TIME;
 use super::fixture::FmsFixture;
+use crate::support::wait_until;
 
 fn build_xml_response(code: u16, result: &str) -> ResponseTemplate {
     ResponseTemplate::new(200).set_body_string(format!(
@@ -62,7 +61,7 @@ async fn size_status_and_days_past_due_are_derived(
     fixture.run_poll_step().await;
 
     let sql = "SELECT concat_ws(' ', size, status, days_past_due) FROM units WHERE NOT deleted";
-    assert_eq!(fixture.query_strings(sql).await, [expected]);
+    assert_eq!(fixture.app.query_strings(sql).await, [expected]);
 }
 
 #[rstest]
@@ -108,9 +107,7 @@ async fn reject_follow_up_during_poll(fixture: &FmsFixture) {
         .await
         .unwrap();
     tokio::join!(fixture.run_poll_step(), async {
-        while fixture.list_unit_numbers().await != ["101"] {
-            tokio::time::sleep(Duration::from_millis(10)).await;
-        }
+        wait_until(async || fixture.list_unit_numbers().await == ["101"]).await;
         fixture
             .mock_route("POST", "/service$", build_xml_response(30, ""))
             .await;
@@ -123,10 +120,7 @@ async fn reject_follow_up_during_poll(fixture: &FmsFixture) {
 async fn a_follow_up_rejected_during_a_poll_makes_another_poll_due(pool: PgPool) {
     let fixture = FmsFixture::start_with_type(pool, FmsType::FmsB).await;
 
-    let scenario = reject_follow_up_during_poll(&fixture);
-    tokio::time::timeout(Duration::from_secs(60), scenario)
-        .await
-        .unwrap();
+    reject_follow_up_during_poll(&fixture).await;
 
     assert_eq!(fixture.run_poll_step().await, StepOutcome::Processed);
 }

@@ -26,7 +26,7 @@ async fn a_follow_up_has_one_audit_event_under_the_delinquency_permission(
 
     let sql = "SELECT concat(action, ' ', required_permission) FROM audit_events";
     assert_eq!(
-        fixture.query_strings(sql).await,
+        fixture.app.query_strings(sql).await,
         [format!("{expected_action} delinquency")]
     );
 }
@@ -58,7 +58,7 @@ async fn a_repeated_follow_up_stores_its_note_once(pool: PgPool) {
 
     fixture.post_follow_up(fields).await;
 
-    assert_eq!(fixture.query_strings(NOTE_TEXTS).await, ["On Friday"]);
+    assert_eq!(fixture.app.query_strings(NOTE_TEXTS).await, ["On Friday"]);
 }
 
 #[rstest]

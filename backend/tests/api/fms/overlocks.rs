@@ -35,7 +35,7 @@ async fn a_resolved_overlock_has_one_audit_event(
         .post_overlock(json!({ "overlocked": overlocked }))
         .await;
 
-    assert_eq!(fixture.list_audit_actions().await, [expected]);
+    assert_eq!(fixture.app.list_audit_actions().await, [expected]);
 }
 
 #[sqlx::test]
@@ -51,13 +51,14 @@ async fn a_rejection_carries_the_fms_message(pool: PgPool) {
 async fn a_rejection_refreshes_the_unit(pool: PgPool) {
     let fixture = FmsFixture::start_with_action_response(pool, build_rejected_action()).await;
     fixture
+        .app
         .execute_sql("UPDATE units SET delinquent = true, days_past_due = 12")
         .await;
 
     fixture.post_overlock(json!({})).await;
 
     let sql = "SELECT number FROM units WHERE NOT delinquent";
-    assert_eq!(fixture.query_strings(sql).await, ["101"]);
+    assert_eq!(fixture.app.query_strings(sql).await, ["101"]);
 }
 
 #[rstest]

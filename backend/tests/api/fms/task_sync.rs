@@ -45,7 +45,10 @@ async fn a_pushed_task_stores_its_fms_id(pool: PgPool) {
 
     push_due_tasks(&fixture).await;
 
-    assert_eq!(fixture.query_strings(TASK_SUMMARIES).await, ["T-1 open"]);
+    assert_eq!(
+        fixture.app.query_strings(TASK_SUMMARIES).await,
+        ["T-1 open"]
+    );
 }
 
 #[sqlx::test]
@@ -111,7 +114,10 @@ async fn a_task_whose_push_response_was_lost_is_not_imported_twice(pool: PgPool)
 
     poll_task(&fixture, json!({ "reference": task_id })).await;
 
-    assert_eq!(fixture.query_strings(TASK_SUMMARIES).await, ["T-1 open"]);
+    assert_eq!(
+        fixture.app.query_strings(TASK_SUMMARIES).await,
+        ["T-1 open"]
+    );
 }
 
 #[sqlx::test]
@@ -123,7 +129,7 @@ async fn a_poll_does_not_reopen_a_completed_task(pool: PgPool) {
     poll_task(&fixture, json!({})).await;
 
     assert_eq!(
-        fixture.query_strings(TASK_SUMMARIES).await,
+        fixture.app.query_strings(TASK_SUMMARIES).await,
         ["T-1 complete"]
     );
 }
@@ -144,7 +150,7 @@ async fn a_task_completed_before_its_first_poll_is_not_imported(pool: PgPool) {
 
     poll_task(&fixture, json!({ "completed_at": ACTION_TIME })).await;
 
-    assert!(fixture.query_strings(TASK_SUMMARIES).await.is_empty());
+    assert!(fixture.app.query_strings(TASK_SUMMARIES).await.is_empty());
 }
 
 #[rstest]
@@ -162,7 +168,7 @@ async fn an_imported_title_is_fitted_to_our_limits(
     poll_task(&fixture, json!({ "title": title })).await;
 
     assert_eq!(
-        fixture.query_strings("SELECT title FROM tasks").await,
+        fixture.app.query_strings("SELECT title FROM tasks").await,
         [expected]
     );
 }

@@ -106,7 +106,7 @@ async fn a_moved_unit_stamps_only_its_previous_and_new_group(pool: PgPool) {
         .await;
 
     let sql = "SELECT name FROM unit_groups JOIN facility_versions USING (version) ORDER BY name";
-    assert_eq!(fixture.query_strings(sql).await, ["A", "B"]);
+    assert_eq!(fixture.app.query_strings(sql).await, ["A", "B"]);
 }
 
 #[sqlx::test]
@@ -117,7 +117,7 @@ async fn a_group_without_units_is_deleted(pool: PgPool) {
     fixture.poll_units(&[build_unit("201", fields)]).await;
 
     let sql = "SELECT name FROM unit_groups WHERE NOT deleted";
-    assert_eq!(fixture.query_strings(sql).await, ["B"]);
+    assert_eq!(fixture.app.query_strings(sql).await, ["B"]);
 }
 
 #[sqlx::test]
@@ -145,7 +145,7 @@ async fn a_listing_from_before_an_overlock_does_not_undo_it(pool: PgPool) {
         .await;
 
     let sql = "SELECT number FROM units WHERE overlocked";
-    assert_eq!(fixture.query_strings(sql).await, ["101"]);
+    assert_eq!(fixture.app.query_strings(sql).await, ["101"]);
 }
 
 #[sqlx::test]
@@ -158,7 +158,7 @@ async fn an_older_record_does_not_undo_the_renaming_of_its_group(pool: PgPool) {
     fixture.poll_units(&build_units(&["101"])).await;
 
     let sql = "SELECT name FROM unit_groups";
-    assert_eq!(fixture.query_strings(sql).await, ["Annex"]);
+    assert_eq!(fixture.app.query_strings(sql).await, ["Annex"]);
 }
 
 #[sqlx::test]
@@ -171,7 +171,7 @@ async fn a_poll_without_changes_locks_no_unit_row(pool: PgPool) {
 
     // A row lock writes the transaction's id to xmax.
     let sql = "SELECT number FROM units WHERE xmax = 0 ORDER BY number";
-    assert_eq!(fixture.query_strings(sql).await, ["101", "102", "103"]);
+    assert_eq!(fixture.app.query_strings(sql).await, ["101", "102", "103"]);
 }
 
 #[sqlx::test]
@@ -185,5 +185,5 @@ async fn null_characters_are_removed_from_labels(pool: PgPool) {
     let sql = "SELECT concat_ws(' ', name, number, size)
                FROM units u JOIN unit_groups g ON g.id = group_id
                WHERE NOT u.deleted";
-    assert_eq!(fixture.query_strings(sql).await, ["A 104 5x5"]);
+    assert_eq!(fixture.app.query_strings(sql).await, ["A 104 5x5"]);
 }

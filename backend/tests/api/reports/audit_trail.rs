@@ -1,4 +1,4 @@
-use super::support::*;
+use super::prelude::*;
 
 #[sqlx::test]
 async fn events_are_in_server_order_whatever_the_device_clock(pool: PgPool) {

@@ -1,4 +1,5 @@
-use super::support::*;
+use super::prelude::*;
+use crate::sync::images::build_jpeg;
 
 /// Returns the id of the photo, which has no bytes yet.
 async fn complete_walk_with_pending_photo(device: &Device) -> Uuid {
@@ -36,7 +37,7 @@ async fn completion_queues_nothing_while_automatic_email_is_off(pool: PgPool) {
 
     device.create_completed_walk(&["ok"]).await;
 
-    assert_eq!(device.count_rows("report_sends").await, 0);
+    assert_eq!(device.app.count_rows("report_sends").await, 0);
 }
 
 #[sqlx::test]
@@ -46,7 +47,7 @@ async fn second_completion_queues_no_second_send(pool: PgPool) {
 
     device.apply_items([build_walk_complete(walk_id)]).await;
 
-    assert_eq!(device.count_rows("report_sends").await, 1);
+    assert_eq!(device.app.count_rows("report_sends").await, 1);
 }
 
 #[rstest]
@@ -92,9 +93,7 @@ async fn mail_waits_90_seconds_for_an_upload(
 async fn mail_is_sent_as_soon_as_the_last_upload_arrives(pool: PgPool) {
     let (device, mailer) = (Device::start(pool).await, FakeMailer::default());
     let photo_id = complete_walk_with_pending_photo(&device).await;
-    device
-        .upload_photo(photo_id, crate::sync::images::build_jpeg(64, 48))
-        .await;
+    device.upload_photo(photo_id, build_jpeg(64, 48)).await;
 
     device.deliver_due_mail(&mailer).await;
 

@@ -5,10 +5,10 @@ use latchwalk_server::jobs::report_mail::LEASE_DURATION;
 use latchwalk_server::services::report_mail::deliveries::{
     Delivery, claim_delivery, record_outcome,
 };
-use latchwalk_server::services::report_mail::mailer::SmtpMailer;
+use latchwalk_server::services::report_mail::mailer::{DeliveryFailure, SmtpMailer};
 use tokio::net::TcpListener;
 
-use super::support::*;
+use super::prelude::*;
 
 async fn start_with_queued_mail(pool: PgPool, recipients: &[&str]) -> Device {
     let device = Device::start(pool).await;

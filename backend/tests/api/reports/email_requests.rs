@@ -1,6 +1,6 @@
 use futures_util::future::join_all;
 
-use super::support::*;
+use super::prelude::*;
 
 async fn start_with_completed_walk(pool: PgPool) -> (Device, Uuid) {
     let device = Device::start(pool).await;
@@ -26,8 +26,8 @@ async fn concurrent_repeats_have_one_effect_and_the_same_answer(pool: PgPool) {
             .iter()
             .all(|response| response.body == responses[0].body)
     );
-    assert_eq!(device.count_rows("report_deliveries").await, 1);
-    assert_eq!(device.count_events("report.requested").await, 1);
+    assert_eq!(device.app.count_rows("report_deliveries").await, 1);
+    assert_eq!(device.app.count_events("report.requested").await, 1);
 }
 
 #[sqlx::test]
@@ -113,5 +113,5 @@ async fn request_31_within_ten_minutes_is_refused(pool: PgPool) {
     let response = device.email_report(walk_id, &[RECIPIENT]).await;
 
     assert_eq!(response.status, StatusCode::TOO_MANY_REQUESTS);
-    assert_eq!(device.count_rows("report_sends").await, 30);
+    assert_eq!(device.app.count_rows("report_sends").await, 30);
 }

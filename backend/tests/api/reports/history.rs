@@ -1,4 +1,4 @@
-use super::support::*;
+use super::prelude::*;
 
 async fn list_walk_ids(device: &Device, query: &str) -> Value {
     select_values(&device.get_history(query).await.body["entries"], "/walk/id")
@@ -71,6 +71,7 @@ async fn date_filter_uses_the_facilitys_timezone(
     let device = Device::start(pool).await;
     let walk_id = device.create_completed_walk(&[]).await;
     device
+        .app
         .execute_sql("UPDATE walks SET completed_at = '2027-01-08 23:59 America/Chicago'")
         .await;
 

@@ -1,4 +1,4 @@
-use super::support::*;
+use super::prelude::*;
 
 async fn read_every_form(device: &Device, walk_id: Uuid) -> Vec<Value> {
     let mut forms = vec![json!(
@@ -27,7 +27,7 @@ async fn later_change_leaves_the_report_unchanged(
     let walk_id = device.create_detailed_walk().await;
     let expected = read_every_form(&device, walk_id).await;
 
-    device.execute_sql(change).await;
+    device.app.execute_sql(change).await;
 
     assert_eq!(read_every_form(&device, walk_id).await, expected);
 }
@@ -63,6 +63,7 @@ async fn unit_deleted_before_completion_is_left_out(pool: PgPool) {
         .apply_items([device.build_check(walk.id, "issue")])
         .await;
     device
+        .app
         .execute_sql("UPDATE units SET deleted = true WHERE number = '101'")
         .await;
     device.apply_items([walk.completion]).await;

@@ -1,4 +1,4 @@
-use super::support::*;
+use super::prelude::*;
 
 fn parse_csv(bytes: &[u8]) -> Vec<Vec<String>> {
     let mut reader = csv::ReaderBuilder::new()
@@ -99,6 +99,7 @@ async fn both_parts_say_how_many_photos_are_still_to_come(pool: PgPool) {
 async fn line_break_in_the_facility_name_adds_no_header(pool: PgPool) {
     let (device, mailer) = (Device::start(pool).await, FakeMailer::default());
     device
+        .app
         .execute_sql(r"UPDATE facilities SET name = E'Cedar\r\nBcc: b@example.com'")
         .await;
     device.queue_report(&[RECIPIENT]).await;

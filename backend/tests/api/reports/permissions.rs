@@ -1,4 +1,4 @@
-use super::support::*;
+use super::prelude::*;
 
 const WITHOUT_DELINQUENCY: Permissions = Permissions {
     can_delinquency: false,
@@ -114,7 +114,7 @@ async fn queued_mail_fails_when_its_requester_loses_access(
         .await
         .queue_report(&[RECIPIENT])
         .await;
-    device.execute_sql(revocation).await;
+    device.app.execute_sql(revocation).await;
 
     device.deliver_due_mail(&mailer).await;
 

@@ -1,4 +1,4 @@
-use super::support::*;
+use super::prelude::*;
 use crate::sync::images::build_jpeg;
 
 const EMBEDDED_IMAGE: &str = "src=\"data:image/jpeg;base64,";
@@ -39,7 +39,7 @@ async fn markup_in_any_text_is_escaped(pool: PgPool) {
         "UPDATE walks SET template_name = '<script>',
              checklist_items = jsonb_set(checklist_items, '{0,label}', '\"<script>\"')",
     ] {
-        device.execute_sql(change).await;
+        device.app.execute_sql(change).await;
     }
 
     let html = device.get_print_html(walk_id).await;
@@ -119,6 +119,7 @@ async fn photo_whose_file_is_lost_is_counted_as_left_out(pool: PgPool) {
     let device = Device::start(pool).await;
     let walk_id = device.create_detailed_walk().await;
     device
+        .app
         .execute_sql("UPDATE photos SET storage_path = 'lost.jpg'")
         .await;
 

@@ -1,7 +1,6 @@
 use latchwalk_server::services::photos::get_thumbnail_path;
 
-use super::support::*;
-use crate::support::TestApp;
+use super::prelude::*;
 
 const THUMBNAIL_BYTE_COUNT: usize = 100_000;
 
@@ -12,7 +11,7 @@ async fn create_large_walk(
     unit_count: i32,
     photos_per_unit: usize,
 ) -> (Device, Uuid) {
-    let device = Device::connect(TestApp::start(pool).await, unit_count).await;
+    let device = Device::start_with_unit_count(pool, unit_count).await;
     let walk = device.start_walk().await;
     for &unit_id in &device.facility.unit_ids {
         let owner = build_unit_owner(walk.id, unit_id);
@@ -23,7 +22,7 @@ async fn create_large_walk(
         device.add_photos(&owner, photos_per_unit).await;
     }
     let upload = "UPDATE photos SET storage_path = id || '.jpg' RETURNING storage_path";
-    for storage_path in device.query_strings(upload).await {
+    for storage_path in device.app.query_strings(upload).await {
         let path = get_thumbnail_path(&device.app.state.config.media_directory, &storage_path);
         std::fs::create_dir_all(path.parent().unwrap()).unwrap();
         std::fs::write(path, [0xFF; THUMBNAIL_BYTE_COUNT]).unwrap();

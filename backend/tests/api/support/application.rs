@@ -5,7 +5,7 @@ use latchwalk_server::server::serve_requests;
 use latchwalk_server::state::AppState;
 use reqwest::{Method, RequestBuilder, StatusCode};
 use serde_json::Value;
-use sqlx::{AssertSqlSafe, PgPool};
+use sqlx::PgPool;
 use tempfile::TempDir;
 use tokio::net::TcpListener;
 use tokio_util::sync::CancellationToken;
@@ -82,18 +82,6 @@ impl TestApp {
         let request = self.build_request(user, Method::POST, "/auth/sign-out");
         request.send().await.unwrap().error_for_status().unwrap();
     }
-
-    pub async fn execute_sql(&self, statements: &'static str) {
-        sqlx::raw_sql(statements)
-            .execute(&self.state.pool)
-            .await
-            .unwrap();
-    }
-
-    pub async fn count_table_rows(&self, table: &str) -> i64 {
-        let query = sqlx::query_scalar(AssertSqlSafe(format!("SELECT count(*) FROM {table}")));
-        query.fetch_one(&self.state.pool).await.unwrap()
-    }
 }
 
 pub async fn send_request(request: RequestBuilder) -> JsonResponse {
@@ -102,10 +90,4 @@ pub async fn send_request(request: RequestBuilder) -> JsonResponse {
         status: response.status(),
         body: response.json().await.unwrap(),
     }
-}
-
-/// Returns `field` of each element of a JSON array.
-pub fn collect_field(array: &Value, field: &str) -> Vec<Value> {
-    let elements = array.as_array().unwrap().iter();
-    elements.map(|element| element[field].clone()).collect()
 }

@@ -4,8 +4,13 @@ mod application;
 mod builders;
 mod clock;
 mod config;
+mod database;
+mod json;
+mod polling;
 
 pub use application::*;
 pub use builders::*;
 pub use clock::*;
 pub use config::*;
+pub use json::*;
+pub use polling::*;

@@ -33,7 +33,7 @@ async fn changes_during_a_walk_are_in_its_audit_trail_in_order(pool: PgPool) {
         "task.completed",
         "walk.completed",
     ];
-    assert_eq!(device.query_strings(sql).await, expected);
+    assert_eq!(device.app.query_strings(sql).await, expected);
 }
 
 #[sqlx::test]
@@ -67,7 +67,7 @@ async fn every_task_event_requires_the_tasks_permission(pool: PgPool) {
         .await;
 
     let sql = "SELECT required_permission::text FROM audit_events";
-    assert_eq!(device.query_strings(sql).await, ["tasks"; 5]);
+    assert_eq!(device.app.query_strings(sql).await, ["tasks"; 5]);
 }
 
 #[sqlx::test]
@@ -78,7 +78,7 @@ async fn report_setting_is_audited_as_it_was_stored(pool: PgPool) {
     device.apply_items([update]).await;
 
     let sql = "SELECT jsonb_array_elements_text(details -> 'recipients') FROM audit_events";
-    assert_eq!(device.query_strings(sql).await, ["owner@example.com"]);
+    assert_eq!(device.app.query_strings(sql).await, ["owner@example.com"]);
 }
 
 #[sqlx::test]
@@ -90,7 +90,7 @@ async fn rejected_item_is_not_audited(pool: PgPool) {
         .await;
 
     assert_eq!(outcomes, ["invalid_recipient"]);
-    assert_eq!(device.count_rows("audit_events").await, 0);
+    assert_eq!(device.app.count_rows("audit_events").await, 0);
 }
 
 #[rstest]

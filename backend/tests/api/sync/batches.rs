@@ -23,7 +23,7 @@ async fn invalid_item_is_rejected_between_applied_items(
     let outcomes = device.replay_items(items).await;
 
     assert_eq!(outcomes, ["applied", "invalid_request", "applied"]);
-    assert_eq!(device.count_rows("unit_checks").await, 2);
+    assert_eq!(device.app.count_rows("unit_checks").await, 2);
 }
 
 #[sqlx::test]
@@ -106,10 +106,12 @@ async fn database_failure_rolls_back_the_batch_without_rejecting_an_item(pool: P
         build_note_add(&walk.owner, "Door bent"),
     ];
     device
+        .app
         .execute_sql("ALTER TABLE notes ADD CONSTRAINT injected_fault CHECK (false)")
         .await;
     let failed_response = device.send_items(&items).await;
     device
+        .app
         .execute_sql("ALTER TABLE notes DROP CONSTRAINT injected_fault")
         .await;
 

@@ -10,8 +10,8 @@ async fn repeated_unit_is_stored_once_and_audited_every_time(pool: PgPool) {
 
     device.apply_items(checks).await;
 
-    assert_eq!(device.query_strings(STORED_RESULTS).await, ["issue"]);
-    assert_eq!(device.count_events("unit.checked").await, 3);
+    assert_eq!(device.app.query_strings(STORED_RESULTS).await, ["issue"]);
+    assert_eq!(device.app.count_events("unit.checked").await, 3);
 }
 
 #[sqlx::test]
@@ -25,7 +25,7 @@ async fn last_check_to_arrive_wins_whatever_its_device_time(pool: PgPool) {
 
     device.apply_items([check]).await;
 
-    assert_eq!(device.query_strings(STORED_RESULTS).await, ["issue"]);
+    assert_eq!(device.app.query_strings(STORED_RESULTS).await, ["issue"]);
 }
 
 #[sqlx::test]
@@ -39,21 +39,24 @@ async fn rejected_check_does_not_replace_an_earlier_one_in_its_batch(pool: PgPoo
         .replay_items([device.build_check(walk.id, "ok"), invalid_check])
         .await;
 
-    assert_eq!(device.query_strings(STORED_RESULTS).await, ["ok"]);
+    assert_eq!(device.app.query_strings(STORED_RESULTS).await, ["ok"]);
 }
 
 #[sqlx::test]
 async fn check_of_a_deleted_unit_is_stored_and_audited(pool: PgPool) {
     let device = Device::start(pool).await;
     let walk = device.start_walk().await;
-    device.execute_sql("UPDATE units SET deleted = true").await;
+    device
+        .app
+        .execute_sql("UPDATE units SET deleted = true")
+        .await;
 
     device
         .apply_items([device.build_check(walk.id, "ok")])
         .await;
 
-    assert_eq!(device.query_strings(STORED_RESULTS).await, ["ok"]);
-    assert_eq!(device.count_events("unit.checked").await, 1);
+    assert_eq!(device.app.query_strings(STORED_RESULTS).await, ["ok"]);
+    assert_eq!(device.app.count_events("unit.checked").await, 1);
 }
 
 #[rstest]

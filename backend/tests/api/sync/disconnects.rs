@@ -1,8 +1,7 @@
 //! A client or another backend instance that disappears during a replay.
 
-use std::time::Duration;
-
 use super::prelude::*;
+use crate::support::wait_until;
 
 const WAITING_CONNECTIONS: &str =
     "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
@@ -10,14 +9,7 @@ const OPEN_TRANSACTIONS: &str =
     "pg_stat_activity WHERE datname = current_database() AND state LIKE 'idle in transaction%'";
 
 async fn wait_until_row_exists(device: &Device, source: &'static str) {
-    let poll = async {
-        while device.count_rows(source).await == 0 {
-            tokio::time::sleep(Duration::from_millis(10)).await;
-        }
-    };
-    tokio::time::timeout(Duration::from_secs(30), poll)
-        .await
-        .unwrap();
+    wait_until(async || device.app.count_rows(source).await > 0).await;
 }
 
 async fn lock_facility(device: &Device) -> sqlx::PgTransaction<'static> {
@@ -46,7 +38,7 @@ async fn disconnect_leaves_no_connection_idle_in_a_transaction(pool: PgPool) {
 
     disconnect_during_replay(&device, &[build_task_create(Uuid::new_v4())]).await;
 
-    assert_eq!(device.count_rows(OPEN_TRANSACTIONS).await, 0);
+    assert_eq!(device.app.count_rows(OPEN_TRANSACTIONS).await, 0);
 }
 
 #[sqlx::test]

@@ -29,7 +29,7 @@ async fn repeated_item_of_every_kind_is_a_duplicate(pool: PgPool) {
     let outcomes = device.replay_items(&items).await;
 
     assert_eq!(outcomes, ["duplicate"; 9]);
-    assert_eq!(device.count_rows("audit_events").await, 9);
+    assert_eq!(device.app.count_rows("audit_events").await, 9);
 }
 
 #[sqlx::test]
@@ -55,8 +55,8 @@ async fn note_sent_five_times_at_once_is_stored_and_audited_once(pool: PgPool) {
             "duplicate"
         ]
     );
-    assert_eq!(device.count_rows("notes").await, 1);
-    assert_eq!(device.count_events("note.added").await, 1);
+    assert_eq!(device.app.count_rows("notes").await, 1);
+    assert_eq!(device.app.count_events("note.added").await, 1);
 }
 
 #[sqlx::test]
@@ -67,7 +67,7 @@ async fn item_repeated_within_its_batch_is_a_duplicate(pool: PgPool) {
     let outcomes = device.replay_items([check.clone(), check]).await;
 
     assert_eq!(outcomes, ["applied", "duplicate"]);
-    assert_eq!(device.count_events("unit.checked").await, 1);
+    assert_eq!(device.app.count_events("unit.checked").await, 1);
 }
 
 #[sqlx::test]
@@ -168,7 +168,7 @@ async fn same_record_under_a_new_item_id_has_no_second_effect(pool: PgPool) {
         .await;
 
     assert_eq!(outcomes, ["applied"; 4]);
-    assert_eq!(device.count_rows("audit_events").await, 4);
+    assert_eq!(device.app.count_rows("audit_events").await, 4);
 }
 
 #[sqlx::test]

@@ -125,6 +125,7 @@ async fn groups_version_follows_a_deleted_group(pool: PgPool) {
     let device = Device::start(pool).await;
 
     device
+        .app
         .execute_sql("UPDATE unit_groups SET deleted = true, version = 2")
         .await;
 
@@ -149,10 +150,12 @@ async fn edited_template_is_sent_again(pool: PgPool) {
 async fn cursor_ahead_of_a_restored_database_starts_a_first_pull(pool: PgPool) {
     let device = Device::start(pool).await;
     device
+        .app
         .execute_sql("UPDATE facility_versions SET version = 100")
         .await;
     let cursor = device.pull_first_page().await.cursor;
     device
+        .app
         .execute_sql("UPDATE facility_versions SET version = 1")
         .await;
     let task = device.create_task().await;

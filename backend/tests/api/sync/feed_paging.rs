@@ -5,12 +5,11 @@ use std::collections::HashSet;
 use chrono::TimeDelta;
 
 use super::prelude::*;
-use crate::support::TestApp;
 
 const UNIT_COUNT: usize = 1_200;
 
 async fn start_large_walk(pool: PgPool) -> (Device, Uuid) {
-    let device = Device::connect(TestApp::start(pool).await, UNIT_COUNT as i32).await;
+    let device = Device::start_with_unit_count(pool, UNIT_COUNT as i32).await;
     let walk_id = device.start_walk().await.id;
     check_every_unit(&device, walk_id, "ok").await;
     (device, walk_id)

@@ -113,6 +113,7 @@ async fn permission_change_is_reported_once(pool: PgPool) {
     let device = Device::start(pool).await;
     let first_page = device.pull_first_page().await;
     device
+        .app
         .execute_sql("UPDATE facilities SET supports_overlock = false")
         .await;
 
@@ -151,6 +152,7 @@ async fn permission_change_skips_no_update(pool: PgPool) {
         .await;
     // Too old for a first pull, so only the cursor's baseline can bring it.
     device
+        .app
         .execute_sql("UPDATE tasks SET completed_at = completed_at - interval '1 year'")
         .await;
     device

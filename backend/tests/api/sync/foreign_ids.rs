@@ -34,6 +34,7 @@ async fn own_walk_at_another_facility_is_not_found(pool: PgPool) {
     let walk = device.start_walk().await;
     device.app.create_facility(1).await;
     device
+        .app
         .execute_sql(
             "UPDATE walks SET facility_id = f.id FROM facilities f WHERE f.id <> facility_id",
         )

@@ -1,6 +1,6 @@
-//! Builders of JPEG files.
+//! Builds and decodes JPEG files.
 
-use image::{ColorType, ImageFormat};
+use image::{ColorType, GrayImage, ImageFormat};
 
 const START_MARKER_LENGTH: usize = 2;
 const EXIF_MARKER: u8 = 0xE1;
@@ -23,6 +23,10 @@ pub fn build_jpeg(width: u32, height: u32) -> Vec<u8> {
     )
     .unwrap();
     std::fs::read(&file).unwrap()
+}
+
+pub fn decode_jpeg(bytes: &[u8]) -> GrayImage {
+    image::load_from_memory(bytes).unwrap().into_luma8()
 }
 
 fn insert_segment(jpeg: &[u8], marker: u8, content: &[u8]) -> Vec<u8> {

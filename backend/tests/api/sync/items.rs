@@ -3,6 +3,8 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
+use crate::support::merge_fields;
+
 /// One hour before the start time of `FakeClock`; 7 AM in Chicago.
 pub const DEVICE_AT: &str = "2027-01-08T13:00:00Z";
 
@@ -12,9 +14,7 @@ pub fn build_item(kind: &str, payload: Value) -> Value {
 
 /// Overwrites the payload fields that `fields` names.
 pub fn merge_payload(mut item: Value, fields: Value) -> Value {
-    for (name, value) in fields.as_object().unwrap() {
-        item["payload"][name] = value.clone();
-    }
+    item["payload"] = merge_fields(item["payload"].take(), fields);
     item
 }
 

@@ -1,8 +1,6 @@
 //! Photos are stored as JPEG: upright, never enlarged and without metadata.
 
-use image::GrayImage;
-
-use super::images::{add_exif, build_jpeg, set_declared_size};
+use super::images::{add_exif, build_jpeg, decode_jpeg, set_declared_size};
 use super::prelude::*;
 
 const ROTATE_90_CLOCKWISE: u8 = 6;
@@ -10,17 +8,7 @@ const ROTATE_90_CLOCKWISE: u8 = 6;
 async fn upload_and_read(device: &Device, jpeg: Vec<u8>, size: &str) -> Vec<u8> {
     let photo_id = device.create_pending_photo().await;
     device.upload_photo(photo_id, jpeg).await;
-    device
-        .get_photo(photo_id, size)
-        .await
-        .bytes()
-        .await
-        .unwrap()
-        .into()
-}
-
-fn decode_jpeg(bytes: &[u8]) -> GrayImage {
-    image::load_from_memory(bytes).unwrap().into_luma8()
+    device.download_photo(photo_id, size).await
 }
 
 #[sqlx::test]

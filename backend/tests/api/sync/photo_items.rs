@@ -31,7 +31,7 @@ async fn limit_holds_for_two_users_at_once(pool: PgPool) {
         colleague.replay_items(build_photos())
     );
 
-    assert_eq!(device.count_rows("photos").await, 10);
+    assert_eq!(device.app.count_rows("photos").await, 10);
 }
 
 #[sqlx::test]
@@ -128,7 +128,10 @@ async fn author_can_always_delete_a_photo_without_bytes(
     device.apply_items([deletion]).await;
 
     assert_eq!(
-        device.count_rows("photos WHERE deleted_at IS NULL").await,
+        device
+            .app
+            .count_rows("photos WHERE deleted_at IS NULL")
+            .await,
         0
     );
 }
@@ -153,7 +156,7 @@ async fn second_deletion_is_not_audited(pool: PgPool) {
         .apply_items([copy_with_new_id(&deletion), deletion])
         .await;
 
-    assert_eq!(device.count_events("photo.deleted").await, 1);
+    assert_eq!(device.app.count_events("photo.deleted").await, 1);
 }
 
 #[sqlx::test]

@@ -135,12 +135,7 @@ async fn upload_cut_halfway_and_retried_stores_the_whole_file(pool: PgPool) {
 
     device.upload_photo(photo_id, jpeg).await;
 
-    let bytes = device
-        .get_photo(photo_id, "full")
-        .await
-        .bytes()
-        .await
-        .unwrap();
+    let bytes = device.download_photo(photo_id, "full").await;
     let image = image::load_from_memory(&bytes).unwrap().into_luma8();
     assert_eq!(image.get_pixel(319, 239).0, [0]);
 }

@@ -45,6 +45,7 @@ async fn checked_count_includes_ok_and_issue(pool: PgPool) {
 async fn deleted_unit_is_not_counted(pool: PgPool) {
     let device = Device::start(pool).await;
     device
+        .app
         .execute_sql("UPDATE units SET deleted = true WHERE number = '101'")
         .await;
 
@@ -61,7 +62,7 @@ async fn units_are_copied_in_walking_order(pool: PgPool) {
     device.create_completed_walk(&[]).await;
 
     assert_eq!(
-        device.query_strings(COPIED_UNIT_NUMBERS).await,
+        device.app.query_strings(COPIED_UNIT_NUMBERS).await,
         ["102", "103", "101"]
     );
 }
@@ -75,7 +76,7 @@ async fn unit_outside_the_scope_is_not_copied(pool: PgPool) {
     device.apply_items([build_walk_complete(walk_id)]).await;
 
     assert_eq!(
-        device.query_strings(COPIED_UNIT_NUMBERS).await,
+        device.app.query_strings(COPIED_UNIT_NUMBERS).await,
         ["102", "103"]
     );
 }
@@ -105,7 +106,7 @@ async fn second_completion_succeeds_and_changes_nothing(pool: PgPool) {
 
     assert_eq!(outcomes, ["applied"]);
     assert_eq!(device.pull_first_page().await.walks, expected_walks);
-    assert_eq!(device.count_events("walk.completed").await, 1);
+    assert_eq!(device.app.count_events("walk.completed").await, 1);
 }
 
 #[sqlx::test]
@@ -120,7 +121,7 @@ async fn two_completions_queue_one_automatic_email(pool: PgPool) {
         .apply_items([walk.completion, build_walk_complete(walk.id)])
         .await;
 
-    assert_eq!(device.count_rows("report_sends").await, 1);
+    assert_eq!(device.app.count_rows("report_sends").await, 1);
 }
 
 #[sqlx::test]

@@ -50,7 +50,7 @@ async fn concurrent_requests_start_one_walk(pool: PgPool) {
 
     join_all((0..4).map(|_| post_walk(&device, "full", None))).await;
 
-    assert_eq!(device.count_rows("walks").await, 1);
+    assert_eq!(device.app.count_rows("walks").await, 1);
 }
 
 #[sqlx::test]

@@ -32,7 +32,7 @@ async fn matching_start_joins_the_open_walk(
     let walk_id = get_resulting_walk_id(&device, &build_start(Uuid::new_v4())).await;
 
     assert_eq!(walk_id, open_walk_id);
-    assert_eq!(device.count_events("walk.started").await, 1);
+    assert_eq!(device.app.count_events("walk.started").await, 1);
 }
 
 #[sqlx::test]
@@ -47,7 +47,7 @@ async fn order_of_groups_does_not_distinguish_scopes(pool: PgPool) {
 
     device.apply_items(starts).await;
 
-    assert_eq!(device.count_rows("walks").await, 1);
+    assert_eq!(device.app.count_rows("walks").await, 1);
 }
 
 #[sqlx::test]
@@ -85,7 +85,10 @@ async fn differing_start_is_stored_as_a_conflict_copy(
     let start = merge_payload(build_checklist_walk_start(copy_id), fields);
 
     assert_eq!(get_resulting_walk_id(&device, &start).await, copy_id);
-    assert_eq!(device.count_rows("walks WHERE is_conflict_copy").await, 1);
+    assert_eq!(
+        device.app.count_rows("walks WHERE is_conflict_copy").await,
+        1
+    );
 }
 
 #[sqlx::test]
@@ -98,7 +101,10 @@ async fn start_with_another_scope_is_stored_as_a_conflict_copy(pool: PgPool) {
         .apply_items([merge_payload(build_walk_start(Uuid::new_v4()), scope)])
         .await;
 
-    assert_eq!(device.count_rows("walks WHERE is_conflict_copy").await, 1);
+    assert_eq!(
+        device.app.count_rows("walks WHERE is_conflict_copy").await,
+        1
+    );
 }
 
 #[sqlx::test]
@@ -109,7 +115,10 @@ async fn start_after_a_completion_creates_a_regular_walk(pool: PgPool) {
     device.start_walk().await;
 
     assert_eq!(
-        device.count_rows("walks WHERE NOT is_conflict_copy").await,
+        device
+            .app
+            .count_rows("walks WHERE NOT is_conflict_copy")
+            .await,
         2
     );
 }
@@ -123,7 +132,10 @@ async fn each_user_has_a_separate_open_walk(pool: PgPool) {
     colleague.start_walk().await;
 
     assert_eq!(
-        device.count_rows("walks WHERE NOT is_conflict_copy").await,
+        device
+            .app
+            .count_rows("walks WHERE NOT is_conflict_copy")
+            .await,
         2
     );
 }

@@ -63,7 +63,7 @@ async fn concurrent_completions_leave_one_session(pool: PgPool) {
         fixture.post_complete(&code, CODE_VERIFIER)
     );
 
-    assert_eq!(fixture.app.count_table_rows("sessions").await, 1);
+    assert_eq!(fixture.app.count_rows("sessions").await, 1);
 }
 
 #[sqlx::test]
@@ -117,7 +117,7 @@ async fn refused_sign_in_of_an_inactive_account_ends_its_sessions(pool: PgPool) 
 
     fixture.attempt_sign_in().await;
 
-    assert_eq!(fixture.app.count_table_rows("sessions").await, 0);
+    assert_eq!(fixture.app.count_rows("sessions").await, 0);
 }
 
 #[sqlx::test]

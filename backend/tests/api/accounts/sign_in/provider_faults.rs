@@ -121,7 +121,7 @@ async fn unverifiable_identity_opens_no_session(
 
     fixture.attempt_sign_in().await;
 
-    assert_eq!(fixture.app.count_table_rows("sessions").await, 0);
+    assert_eq!(fixture.app.count_rows("sessions").await, 0);
 }
 
 #[sqlx::test]
@@ -134,5 +134,5 @@ async fn id_token_of_another_attempt_opens_no_session(pool: PgPool) {
         .request_callback(&url, ("code", "provider-code"))
         .await;
 
-    assert_eq!(fixture.app.count_table_rows("sessions").await, 0);
+    assert_eq!(fixture.app.count_rows("sessions").await, 0);
 }

@@ -1,43 +1,12 @@
-//! Reads stored state, and changes what the identity provider or the FMS would.
+//! Makes the changes that the identity provider or the FMS would, and inspects stored files.
 
 use latchwalk_server::models::Permissions;
 use latchwalk_server::services::photos::{get_image_path, get_thumbnail_path};
-use sqlx::AssertSqlSafe;
 use uuid::Uuid;
 
 use super::Device;
 
 impl Device {
-    /// Runs a query whose only column is text.
-    pub async fn query_strings(&self, sql: &'static str) -> Vec<String> {
-        sqlx::query_scalar(sql)
-            .fetch_all(&self.app.state.pool)
-            .await
-            .unwrap()
-    }
-
-    /// `source` is a table name with an optional `WHERE` clause.
-    pub async fn count_rows(&self, source: &'static str) -> i64 {
-        sqlx::query_scalar(AssertSqlSafe(format!("SELECT count(*) FROM {source}")))
-            .fetch_one(&self.app.state.pool)
-            .await
-            .unwrap()
-    }
-
-    pub async fn count_events(&self, action: &str) -> usize {
-        let actions = self
-            .query_strings("SELECT action::text FROM audit_events")
-            .await;
-        actions.iter().filter(|&stored| stored == action).count()
-    }
-
-    pub async fn execute_sql(&self, sql: &'static str) {
-        sqlx::query(sql)
-            .execute(&self.app.state.pool)
-            .await
-            .unwrap();
-    }
-
     pub async fn set_profile(&self, profile: Permissions) {
         sqlx::query(
             "UPDATE users
@@ -55,12 +24,10 @@ impl Device {
     }
 
     pub async fn set_assigned(&self, is_assigned: bool) {
-        sqlx::query("UPDATE users SET facility_codes = $2 WHERE id = $1")
-            .bind(self.user.id)
-            .bind(Vec::from_iter(is_assigned.then_some(&self.facility.code)))
-            .execute(&self.app.state.pool)
-            .await
-            .unwrap();
+        let facility = is_assigned.then_some(&*self.facility);
+        self.app
+            .assign_facilities(&self.user, facility.as_slice())
+            .await;
     }
 
     /// Moves the unit with `unit_number` to a new group "B", and returns the group's id.

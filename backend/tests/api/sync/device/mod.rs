@@ -22,11 +22,14 @@ pub struct Device {
 impl Device {
     /// Starts an application with units 101 to 103 and a user who has every permission.
     pub async fn start(pool: PgPool) -> Self {
-        Self::connect(TestApp::start(pool).await, DEFAULT_UNIT_COUNT).await
+        Self::start_with_unit_count(pool, DEFAULT_UNIT_COUNT).await
     }
 
-    pub async fn connect(app: impl Into<Rc<TestApp>>, unit_count: i32) -> Self {
-        let app = app.into();
+    pub async fn start_with_unit_count(pool: PgPool, unit_count: i32) -> Self {
+        Self::create_at_new_facility(Rc::new(TestApp::start(pool).await), unit_count).await
+    }
+
+    async fn create_at_new_facility(app: Rc<TestApp>, unit_count: i32) -> Self {
         let facility = Rc::new(app.create_facility(unit_count).await);
         let user = app.create_user(&facility, ALL_PERMISSIONS).await;
         Self {
@@ -65,6 +68,6 @@ impl Device {
     }
 
     pub async fn create_user_at_other_facility(&self) -> Self {
-        Self::connect(self.app.clone(), DEFAULT_UNIT_COUNT).await
+        Self::create_at_new_facility(self.app.clone(), DEFAULT_UNIT_COUNT).await
     }
 }

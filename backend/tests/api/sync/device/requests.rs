@@ -76,4 +76,10 @@ impl Device {
         let request = self.app.build_request(&self.user, Method::GET, &path);
         request.send().await.unwrap()
     }
+
+    pub async fn download_photo(&self, photo_id: Uuid, size: &str) -> Vec<u8> {
+        let response = self.get_photo(photo_id, size).await;
+        assert_eq!(response.status(), StatusCode::OK);
+        response.bytes().await.unwrap().into()
+    }
 }

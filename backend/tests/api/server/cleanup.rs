@@ -33,6 +33,6 @@ async fn cleanup_deletes_only_expired_rows(
     cleanup::run_step(app.state.clone()).await.unwrap();
 
     for table in ["sessions", "sign_in_attempts", "rate_limit_windows"] {
-        assert_eq!(app.count_table_rows(table).await, expected_count, "{table}");
+        assert_eq!(app.count_rows(table).await, expected_count, "{table}");
     }
 }
