@@ -64,12 +64,16 @@ function ModalOverlay(props: OverlayProps): ReactElement {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={() => topLayer.onClose()}
     >
-      <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={topLayer.onClose}>
+      <GestureHandlerRootView style={{ flex: 1 }}>
         <SetLayersContext value={setNestedLayers}>
           {Object.entries({ base: props, ...nestedLayers }).map(([id, layer]) => (
             <View
               key={id}
+              // A flattened view has no native counterpart to receive the escape gesture.
               collapsable={false}
+              onAccessibilityEscape={() => layer.onClose()}
+              // Events bubble out of a Modal, to the FormScrollView of the screen behind it.
+              onFocus={(event) => event.stopPropagation()}
               aria-hidden={layer !== topLayer}
               className="absolute inset-0"
             >

@@ -45,6 +45,8 @@ export function SegmentedControl<Value extends string>({
   const isLargeText = useIsLargeText();
   return (
     <View
+      // View flattening would mount the segments as siblings of the view that has the role.
+      collapsable={false}
       accessibilityRole={role === 'tab' ? TAB_LIST_ROLE : 'radiogroup'}
       aria-label={label}
       className={clsx(

@@ -15,5 +15,6 @@ export function Spinner({
   label = 'Loading',
 }: SpinnerProps): ReactElement {
   const colors = useColors();
-  return <ActivityIndicator color={colors[color]} size={size} aria-label={label} />;
+  // ActivityIndicator does not translate `aria-label` for the native view.
+  return <ActivityIndicator color={colors[color]} size={size} accessibilityLabel={label} />;
 }

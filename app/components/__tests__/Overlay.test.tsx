@@ -41,6 +41,14 @@ describe('a nested Overlay', () => {
     expect(closeOuter).not.toHaveBeenCalled();
   });
 
+  it("receives VoiceOver's escape gesture on an unflattened view", () => {
+    const layer = screen.UNSAFE_getAllByProps({ collapsable: false }).at(-1)!;
+
+    layer.props.onAccessibilityEscape();
+
+    expect(closeInner).toHaveBeenCalledTimes(1);
+  });
+
   it('shows updated children', () => {
     screen.rerender(<Overlays innerText="Updated" />);
 

@@ -1,13 +1,15 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, DeviceEventEmitter, Modal, ScrollView, TextInput } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Modal, ScrollView } from 'react-native';
 
 import {
   Button,
   ConfirmDialog,
+  Overlay,
   ScreenScroll,
   SegmentedControl,
   Sheet,
   showToast,
+  Spinner,
   SwitchRow,
   TextField,
   ToastHost,
@@ -35,7 +37,7 @@ it('a SegmentedControl reports its value as the checked radio', () => {
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('High');
 });
 
-it('a SegmentedControl of tabs has the tab bar trait on iOS', () => {
+it('a SegmentedControl of tabs has the tab bar trait on an unflattened view on iOS', () => {
   const options = [{ value: 'issues', label: 'Issues' }];
 
   render(
@@ -48,7 +50,16 @@ it('a SegmentedControl of tabs has the tab bar trait on iOS', () => {
     />,
   );
 
-  expect(screen.getByLabelText('Details')).toHaveProp('accessibilityRole', 'tabbar');
+  expect(screen.getByLabelText('Details').props).toMatchObject({
+    accessibilityRole: 'tabbar',
+    collapsable: false,
+  });
+});
+
+it('a Spinner passes its label to the native view', () => {
+  render(<Spinner label="Adding photo" />);
+
+  expect(screen.root).toHaveProp('accessibilityLabel', 'Adding photo');
 });
 
 it('a SwitchRow toggles when its title is pressed', () => {
@@ -109,13 +120,14 @@ describe('a screen reader announces', () => {
 });
 
 describe('when the keyboard leaves a ScreenScroll 300 dp', () => {
-  function focusInputAt(top: number) {
-    render(<ScreenScroll>{null}</ScreenScroll>);
+  const field = <TextField label="Note" />;
+
+  function focusInputAt(top: number, content = field) {
+    render(<ScreenScroll>{content}</ScreenScroll>);
     jest.mocked(ScrollView.prototype.getNativeScrollRef).mockReturnValueOnce({} as never);
     const measureLayout = jest.fn((_ancestor, onSuccess) => onSuccess(0, top, 320, 100));
-    jest
-      .spyOn(TextInput.State, 'currentlyFocusedInput')
-      .mockReturnValueOnce({ measureLayout } as never);
+    const focusEvent = { target: { measureLayout }, stopPropagation: jest.fn() };
+    fireEvent(screen.getByLabelText('Note'), 'focus', focusEvent);
     fireEvent(screen.root, 'layout', { nativeEvent: { layout: { height: 300 } } });
     DeviceEventEmitter.emit('keyboardDidShow', {});
   }
@@ -128,6 +140,12 @@ describe('when the keyboard leaves a ScreenScroll 300 dp', () => {
 
   it('does not scroll for a visible input', () => {
     focusInputAt(50);
+
+    expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+  });
+
+  it('does not scroll for an input in an Overlay', () => {
+    focusInputAt(400, <Overlay onClose={jest.fn()}>{field}</Overlay>);
 
     expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
   });
