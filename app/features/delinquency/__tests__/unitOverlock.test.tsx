@@ -1,9 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildDelinquencyAction, buildWalk } from '@tests/support/builders';
 import { buildErrorResponse } from '@tests/support/fakeApi';
-import { pressControl } from '@tests/support/walkSteps';
+import { openUnit, pressControl, startFullWalk } from '@tests/support/walkSteps';
 
-import { getRequestBodies, lateUnit, OVERLOCK_PATH, renderUnitDetail } from './delinquencyFixture';
+import {
+  getRequestBodies,
+  lateUnit,
+  OVERLOCK_PATH,
+  renderHome,
+  renderUnitDetail,
+} from './delinquencyFixture';
 
 const CONFIRMED_TITLE = 'Overlock confirmed for 104.';
 
@@ -122,6 +128,44 @@ describe('an overlock', () => {
     await confirmOverlock();
     await screen.findByText(/^The server didn't answer/);
     expect(await app.querySqlite('SELECT id FROM outbox')).toEqual([]);
+  });
+});
+
+describe("in a walk that the server joins to another device's open walk", () => {
+  const joinedWalk = buildWalk();
+
+  /** The walk's start gets no response until `releaseReplay` is called. */
+  async function openUnitInNewWalk() {
+    const app = await renderHome();
+    const { database, setRoute, holdRequests } = app.api;
+    setRoute('post', '/outbox/replay', ({ body }) => {
+      database.putRecords({ walks: [joinedWalk] });
+      return {
+        results: body.items.map(({ id }) => ({ id, status: 'applied', walkId: joinedWalk.id })),
+        facilityVersion: database.version,
+      };
+    });
+    const releaseReplay = holdRequests('/outbox/replay');
+    await startFullWalk();
+    await openUnit('104');
+    return { ...app, releaseReplay };
+  }
+
+  it('an overlock confirmed after the join names the joined walk', async () => {
+    const app = await openUnitInNewWalk();
+    app.releaseReplay();
+    await app.waitUntilSynced();
+    await confirmOverlock();
+    await screen.findByText(CONFIRMED_TITLE);
+    expect(getRequestBodies(app.api, OVERLOCK_PATH)).toMatchObject([{ walkId: joinedWalk.id }]);
+  });
+
+  it('an overlock confirmed while the start is pending names the joined walk', async () => {
+    const app = await openUnitInNewWalk();
+    await confirmOverlock();
+    app.releaseReplay();
+    await waitFor(() => expect(app.api.getRequests(OVERLOCK_PATH)).not.toEqual([]));
+    expect(getRequestBodies(app.api, OVERLOCK_PATH)).toMatchObject([{ walkId: joinedWalk.id }]);
   });
 });
 

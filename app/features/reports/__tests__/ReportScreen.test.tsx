@@ -159,6 +159,28 @@ describe('Email now', () => {
   });
 });
 
+describe('after the session has expired', () => {
+  async function openReportAndExpireSession() {
+    const { api } = await openReport({ reportSetting });
+    api.interceptRequests(EMAIL_PATH, () => buildErrorResponse(401, 'unauthenticated'));
+    await pressControl('Email now');
+    await pressControl('Keep working offline');
+    await screen.findByText('Walkthrough report');
+  }
+
+  it('Report says "Needs sign-in"', async () => {
+    await openReportAndExpireSession();
+
+    expect(screen.getByText('Needs sign-in')).toBeOnTheScreen();
+  });
+
+  it.each(['Email now', 'Download PDF'])('%s is disabled', async (label) => {
+    await openReportAndExpireSession();
+
+    expect(screen.getByLabelText(label)).toBeDisabled();
+  });
+});
+
 describe('a failed email', () => {
   const failedSend = buildReportSend({
     walkId: plainReport.walk.id,

@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildWalk, FACILITY_ID } from '@tests/support/builders';
+import type { Schemas } from '@/api/types';
+import { buildTask, buildWalk, FACILITY_ID } from '@tests/support/builders';
 import { buildErrorResponse, type FakeApi } from '@tests/support/fakeApi';
 import { mountApp } from '@tests/support/mountApp';
 import {
   buildNoteAdd,
+  buildReportSettingUpdate,
+  buildTaskComplete,
   buildTaskCreate,
   buildUnitCheck,
   buildUnitOwner,
@@ -113,6 +116,49 @@ describe('a task rejected for lack of permission', () => {
     await pressControl('Discard');
     await pressControl('Keep');
     expect(await app.querySqlite('SELECT state FROM outbox')).toEqual([{ state: 'failed' }]);
+  });
+});
+
+describe('"Try all again"', () => {
+  const rejectionsByKind: Partial<Record<string, Schemas['ErrorCode']>> = {
+    'task.create': 'permission_denied',
+    'unit.check': 'walk_completed',
+    'task.complete': 'task_completed',
+    'reportSetting.update': 'facility_not_assigned',
+  };
+
+  async function retryAllFailures() {
+    const app = await renderWithOutbox((client, api) => {
+      api.getRejection = ({ kind }) => rejectionsByKind[kind];
+      return client.enqueue(
+        buildTaskCreate(),
+        buildUnitCheck(walk.id, client.unitIds[0]),
+        buildTaskComplete(buildTask().id),
+        buildReportSettingUpdate(['owner@example.com']),
+      );
+    });
+    await pressControl('4 changes not sent. Review');
+    app.api.getRejection = () => undefined;
+    await pressControl('Try all again');
+    await screen.findByText('Trying again.');
+    await app.waitUntilSynced();
+    return app;
+  }
+
+  it('resends the items that were refused for lack of access', async () => {
+    const { api } = await retryAllFailures();
+    expect(api.appliedItems.map((item) => item.kind)).toEqual([
+      'task.create',
+      'reportSetting.update',
+    ]);
+  });
+
+  it('leaves the items of a completed walk or task failed', async () => {
+    const app = await retryAllFailures();
+    expect(await app.querySqlite('SELECT kind, state FROM outbox ORDER BY kind')).toEqual([
+      { kind: 'task.complete', state: 'failed' },
+      { kind: 'unit.check', state: 'failed' },
+    ]);
   });
 });
 
