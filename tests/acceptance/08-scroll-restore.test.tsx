@@ -64,7 +64,8 @@ describe('reopening the runner after scrolling to group 7 of 15', () => {
     await waitFor(async () =>
       expect(new Set(await getRequestedGroupPositions()).size).toBe(GROUP_COUNT),
     );
-    const sides = (await getRequestedGroupPositions()).map((position) => Math.sign(position - 7));
-    expect(sides).toEqual([...sides].sort((left, right) => left - right));
+    const positions = await getRequestedGroupPositions();
+    const offsetSigns = positions.map((position) => Math.sign(position - 7));
+    expect(offsetSigns).toEqual([...offsetSigns].sort((left, right) => left - right));
   });
 });

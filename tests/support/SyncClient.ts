@@ -109,6 +109,11 @@ export class SyncClient {
     });
   }
 
+  /** Unlike `drainOutbox`, this requests no sync: only the engine's own retries empty the outbox. */
+  async waitUntilOutboxIsEmpty(): Promise<void> {
+    await waitUntil(async () => (await this.readOutbox()).length === 0);
+  }
+
   private async openStorage(): Promise<void> {
     this.storage = await openUserStorage({
       services: this.device.services,

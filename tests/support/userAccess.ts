@@ -3,11 +3,13 @@ import type { Schemas } from '@/api/types';
 import { ALL_PERMISSIONS } from './builders';
 import type { Stack } from './stack';
 
+export type UserAccess = Partial<Schemas['Permissions']> & { isAssigned?: boolean };
+
 /** Stores what a claim refresh would. Anything that `access` omits is granted. */
 export async function setUserAccess(
   stack: Stack,
   userId: string,
-  access: Partial<Schemas['Permissions']> & { isAssigned?: boolean } = {},
+  access: UserAccess = {},
 ): Promise<void> {
   const { canOverlock, canDelinquency, canTasks, canReports, isAssigned } = {
     ...ALL_PERMISSIONS,

@@ -6,7 +6,7 @@ import { findUnitRow, openUnit, pressControl, startFullWalk } from '@tests/suppo
 const DELINQUENCY_TEXT = /delinquent|days? late|past due|paid/i;
 
 // Unit 104 is 12 days late, and unit 109 is paid but overlocked.
-const openScreen = {
+const screenOpeners = {
   'Facility home': () => screen.findByText('612 units'),
   'the Units tab': () => pressControl('Units').then(() => findUnitRow('104')),
   'the runner': startFullWalk,
@@ -31,12 +31,12 @@ beforeAll(async () => {
 });
 afterAll(() => stack.stop());
 
-describe.each(Object.entries(openScreen))('%s', (_name, open) => {
+describe.each(Object.entries(screenOpeners))('%s', (_name, openScreen) => {
   async function countDelinquencyElements(login: string) {
     const app = await renderStackApp(stack, { login });
     // Offline, so that one test's walk does not reach the next test's device.
     app.setOffline(true);
-    await open();
+    await openScreen();
     return (
       screen.queryAllByText(DELINQUENCY_TEXT).length +
       screen.queryAllByLabelText(DELINQUENCY_TEXT).length

@@ -1,15 +1,16 @@
 import { readTasks } from '@/data/tasks';
 import { buildTaskCreate } from '@tests/support/operations';
 import { startSmallStack } from '@tests/support/smallStack';
-import { startStackClient } from '@tests/support/SyncClient';
+import type { Stack } from '@tests/support/stack';
+import { startStackClient, type SyncClient } from '@tests/support/SyncClient';
 import { waitUntil } from '@tests/support/waitUntil';
 
 /** Shorter than the poll interval, so that a poll cannot be what delivers the change. */
 const TIMEOUT_MS = 40_000;
 
-let stack;
-let watcher;
-let writer;
+let stack: Stack;
+let watcher: SyncClient;
+let writer: SyncClient;
 
 beforeEach(async () => {
   stack = await startSmallStack();

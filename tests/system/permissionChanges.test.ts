@@ -8,18 +8,21 @@ import {
   buildWalkComplete,
 } from '@tests/support/operations';
 import { startSmallStack } from '@tests/support/smallStack';
-import { startStackClient } from '@tests/support/SyncClient';
-import { setUserAccess } from '@tests/support/userAccess';
+import type { Stack } from '@tests/support/stack';
+import { startStackClient, type SyncClient } from '@tests/support/SyncClient';
+import { setUserAccess, type UserAccess } from '@tests/support/userAccess';
 
-let stack;
-let client;
+const UNIT_COUNT = 10;
 
-beforeEach(async () => {
-  stack = await startSmallStack();
+let stack: Stack;
+let client: SyncClient;
+
+async function startClient() {
+  stack = await startSmallStack({ unitCount: UNIT_COUNT });
   client = await startStackClient(stack);
-});
+}
 
-async function changeAccessAndSync(access) {
+async function changeAccessAndSync(access: UserAccess) {
   await setUserAccess(stack, client.session.user.id, access);
   client.device.setOffline(false);
   await client.drainOutbox();
@@ -32,7 +35,17 @@ async function createSyncedTask() {
   return creation.payload.taskId;
 }
 
+async function countTasks() {
+  return (await client.readLocal(readTasks, client.facilityId)).length;
+}
+
+async function countUnitsWithDelinquencyData() {
+  const units = await client.readLocal(readUnits, client.facilityId);
+  return units.filter((unit) => 'delinquent' in unit).length;
+}
+
 it("delivers a colleague's completion from before the change", async () => {
+  await startClient();
   const taskId = await createSyncedTask();
   client.device.setOffline(true);
   const colleague = await startStackClient(stack, 'manager');
@@ -44,45 +57,58 @@ it("delivers a colleague's completion from before the change", async () => {
   ]);
 });
 
-it('holds tasks only while they are permitted', async () => {
-  await createSyncedTask();
-  const taskCounts = [];
-  for (const canTasks of [false, true]) {
-    await changeAccessAndSync({ canTasks });
-    taskCounts.push((await client.readLocal(readTasks, client.facilityId)).length);
-  }
-  expect(taskCounts).toEqual([0, 1]);
-});
+describe.each([
+  { permission: 'canTasks', countRecords: countTasks, expectedCount: 1 },
+  {
+    permission: 'canDelinquency',
+    countRecords: countUnitsWithDelinquencyData,
+    expectedCount: UNIT_COUNT,
+  },
+])('the cached data that needs $permission', ({ permission, countRecords, expectedCount }) => {
+  let countWhileRevoked: number;
 
-it('holds the delinquency of units only while it is permitted', async () => {
-  const observations = [];
-  for (const canDelinquency of [false, true]) {
-    await changeAccessAndSync({ canDelinquency });
-    const units = await client.readLocal(readUnits, client.facilityId);
-    observations.push(units.filter((unit) => 'delinquent' in unit).length);
-  }
-  expect(observations).toEqual([0, client.unitIds.length]);
+  beforeAll(async () => {
+    await startClient();
+    await createSyncedTask();
+    await changeAccessAndSync({ [permission]: false });
+    countWhileRevoked = await countRecords();
+    await changeAccessAndSync({ [permission]: true });
+  });
+
+  it('is removed when the permission is revoked', () => {
+    expect(countWhileRevoked).toBe(0);
+  });
+
+  it('returns when the permission is granted again', async () => {
+    expect(await countRecords()).toBe(expectedCount);
+  });
 });
 
 describe('a walk finished offline at a facility that is then unassigned', () => {
-  beforeEach(async () => {
+  async function finishWalkAndLoseAccess() {
+    await startClient();
     const walkId = await client.startWalk();
     await client.drainOutbox();
     client.device.setOffline(true);
     await client.enqueue(buildUnitCheck(walkId, client.unitIds[0]), buildWalkComplete(walkId));
     await changeAccessAndSync({ isAssigned: false });
-  });
+  }
 
-  it('stays in the outbox while the facility leaves the list', async () => {
-    const facilities = await client.storage.database.read(readFacilities);
-    expect({ facilities, failedCount: client.status.failedCount }).toEqual({
-      facilities: [],
-      failedCount: 2,
+  describe('before access returns', () => {
+    beforeAll(finishWalkAndLoseAccess);
+
+    it('stays in the outbox as failed', () => {
+      expect(client.status.failedCount).toBe(2);
+    });
+
+    it('does not keep the facility in the list', async () => {
+      expect(await client.storage.database.read(readFacilities)).toEqual([]);
     });
   });
 
   it('is not merged with a walk started after access returns', async () => {
-    await changeAccessAndSync({});
+    await finishWalkAndLoseAccess();
+    await changeAccessAndSync({ isAssigned: true });
     await client.enqueue(buildUnitCheck(await client.startWalk(), client.unitIds[0], 'issue'));
     await client.drainOutbox();
     await client.sync.retryFailures((await client.readFailureGroups())[0]);

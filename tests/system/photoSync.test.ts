@@ -1,8 +1,6 @@
 import { request as sendRequest } from 'node:http';
 
-import axios from 'axios';
-import { decode } from 'jpeg-js';
-
+import type { ImageSize } from '@/platform/types';
 import { createJpeg } from '@tests/support/fakeServices/jpeg';
 import { buildErrorResponse } from '@tests/support/network/http';
 import {
@@ -12,13 +10,15 @@ import {
   buildWalkComplete,
 } from '@tests/support/operations';
 import { startSmallStack } from '@tests/support/smallStack';
-import { startStackClient } from '@tests/support/SyncClient';
+import type { Stack } from '@tests/support/stack';
+import { downloadPhotoSizes } from '@tests/support/storedPhotos';
+import { startStackClient, type SyncClient } from '@tests/support/SyncClient';
 import { waitUntil } from '@tests/support/waitUntil';
 
-let stack;
-let client;
-let walkId;
-let owner;
+let stack: Stack;
+let client: SyncClient;
+let walkId: string;
+let owner: ReturnType<typeof buildUnitOwner>;
 
 async function startWalk({ isOffline = false } = {}) {
   stack = await startSmallStack();
@@ -28,26 +28,16 @@ async function startWalk({ isOffline = false } = {}) {
   owner = buildUnitOwner(walkId, client.unitIds[0]);
 }
 
-/** Downloads and decodes every stored photo, which fails for a truncated file. */
-async function readStoredWidths() {
-  const widthsById = {};
-  for (const photo of await stack.query('SELECT id, storage_path FROM photos')) {
-    const { uri, headers } = client.storage.api.getImageSource(photo.storage_path);
-    const response = await axios.get(uri, { headers, responseType: 'arraybuffer' });
-    widthsById[photo.id] = decode(response.data).width;
-  }
-  return widthsById;
-}
-
 describe('a walk with 30 photos, made offline over a restart and interrupted by another', () => {
-  const widthsById = {};
+  const expectedSizesById: Record<string, ImageSize> = {};
 
   beforeAll(async () => {
     await startWalk({ isOffline: true });
     for (let index = 0; index < 30; index += 1) {
-      const width = 100 + index;
+      const size = { width: 100 + index, height: 75 };
       const unitOwner = buildUnitOwner(walkId, client.unitIds[index % 5]);
-      widthsById[await client.addPhoto(unitOwner, createJpeg({ width, height: 75 }))] = width;
+      const photoId = await client.addPhoto(unitOwner, createJpeg(size));
+      expectedSizesById[photoId] = size;
       if (index === 14) await client.restart();
     }
     await client.enqueue(buildWalkComplete(walkId));
@@ -65,7 +55,7 @@ describe('a walk with 30 photos, made offline over a restart and interrupted by 
   });
 
   it('arrives whole, each file under its own photo', async () => {
-    expect(await readStoredWidths()).toEqual(widthsById);
+    expect(await downloadPhotoSizes(stack, client)).toEqual(expectedSizesById);
   });
 
   it('audits each photo once', async () => {
@@ -81,20 +71,23 @@ describe('a walk with 30 photos, made offline over a restart and interrupted by 
   });
 });
 
-it('delivers a check and a note while both upload slots are stalled', async () => {
-  await startWalk();
-  client.device.network.holdRequests('/photos');
-  await Promise.all([client.addPhoto(owner), client.addPhoto(owner)]);
-  await waitUntil(() => client.device.network.getRequests('/photos').length === 2);
+describe('a check and a note, saved while both upload slots are stalled', () => {
+  beforeAll(async () => {
+    await startWalk();
+    client.device.network.holdRequests('/photos');
+    await Promise.all([client.addPhoto(owner), client.addPhoto(owner)]);
+    await waitUntil(() => client.device.network.getRequests('/photos').length === 2);
 
-  await client.enqueue(buildUnitCheck(walkId, owner.unitId), buildNoteAdd(owner));
-  await waitUntil(() => client.status.pendingCount === 2);
+    await client.enqueue(buildUnitCheck(walkId, owner.unitId), buildNoteAdd(owner));
+    await waitUntil(() => client.status.pendingCount === 2);
+  });
 
-  const rows = await stack.query('SELECT FROM unit_checks UNION ALL SELECT FROM notes');
-  const uploadAttemptCount = client.device.network.getRequests('/photos').length;
-  expect({ rowCount: rows.length, uploadAttemptCount }).toEqual({
-    rowCount: 2,
-    uploadAttemptCount: 2,
+  it.each(['unit_checks', 'notes'])('add one row to %s', async (table) => {
+    expect(await stack.query(`SELECT FROM ${table}`)).toHaveLength(1);
+  });
+
+  it('arrive before either upload is retried', () => {
+    expect(client.device.network.getRequests('/photos')).toHaveLength(2);
   });
 });
 
@@ -136,8 +129,9 @@ it('stores one whole file after an upload is cut halfway', async () => {
     },
   );
 
-  const photoId = await client.addPhoto(owner, createJpeg({ width: 640, height: 480 }));
+  const size = { width: 640, height: 480 };
+  const photoId = await client.addPhoto(owner, createJpeg(size));
   await client.drainOutbox();
 
-  expect(await readStoredWidths()).toEqual({ [photoId]: 640 });
+  expect(await downloadPhotoSizes(stack, client)).toEqual({ [photoId]: size });
 });

@@ -12,14 +12,15 @@ import {
   buildWalkComplete,
 } from '@tests/support/operations';
 import { startSmallStack } from '@tests/support/smallStack';
-import { startStackClient } from '@tests/support/SyncClient';
+import type { Stack } from '@tests/support/stack';
+import { startStackClient, type SyncClient } from '@tests/support/SyncClient';
 
-let stack;
-let phone;
-let tablet;
-let phoneWalkId;
+let stack: Stack;
+let phone: SyncClient;
+let tablet: SyncClient;
+let phoneWalkId: string;
 
-/** The phone has a synced walk with one check; the tablet is offline and has not heard of it. */
+/** The phone has a synced walk with one check; the tablet is offline and has not pulled it. */
 async function startWalkOnPhone() {
   stack = await startSmallStack();
   phone = await startStackClient(stack);
@@ -46,7 +47,7 @@ function readServerWalks() {
 }
 
 describe('the same kind of walk, started offline on a second device', () => {
-  let tabletWalkId;
+  let tabletWalkId: string;
 
   beforeAll(async () => {
     await startWalkOnPhone();

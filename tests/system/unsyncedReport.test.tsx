@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { registerCleanup } from '@tests/support/cleanup';
 import { renderStackApp, type StackApp } from '@tests/support/renderStackApp';
 import { type Stack, startStack } from '@tests/support/stack';
 import { findCurrentUnit, pressControl, startFullWalk } from '@tests/support/walkSteps';
@@ -8,6 +9,8 @@ describe('a walk completed offline', () => {
   let app: StackApp;
 
   async function completeWalkWithOneIssue() {
+    app = await renderStackApp(stack);
+    app.setOffline(true);
     await startFullWalk();
     await pressControl('Issue');
     await pressControl('Next: 102');
@@ -18,36 +21,43 @@ describe('a walk completed offline', () => {
     await screen.findByText('Walkthrough report');
   }
 
-  beforeEach(async () => {
-    stack = await startStack();
-    app = await renderStackApp(stack);
-    app.setOffline(true);
-    await completeWalkWithOneIssue();
-  });
-  afterEach(() => stack.stop());
+  describe('before reconnecting', () => {
+    beforeAll(async () => {
+      stack = await startStack();
+    });
+    afterAll(() => stack.stop());
 
-  it('has a report with the local counts and issues', () => {
-    expect(screen.getAllByLabelText(/^(1 of 612 checked|1 Issue|Unit 101, Issue)$/)).toHaveLength(
-      3,
+    beforeEach(completeWalkWithOneIssue);
+
+    it.each(['1 of 612 checked', '1 Issue', 'Unit 101, Issue'])(
+      'has a report that shows "%s"',
+      (label) => {
+        expect(screen.getByLabelText(label)).toBeOnTheScreen();
+      },
     );
-  });
 
-  it("needs a connection for the report's actions", () => {
-    expect(screen.getByText('Needs connection')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Email now')).toBeDisabled();
-    expect(screen.getByLabelText('Download PDF')).toBeDisabled();
-  });
+    it.each(['Email now', 'Download PDF'])('has "%s" disabled', (label) => {
+      expect(screen.getByLabelText(label)).toBeDisabled();
+    });
 
-  it('is listed in history as not synced', async () => {
-    await pressControl('Back');
-    await pressControl('History');
+    it("says that the report's actions need a connection", () => {
+      expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByRole('button', { name: 'Full walkthrough' })).toHaveTextContent(
-      /1 of 612.*1 issue.*Pending/,
-    );
+    it('is listed in history as not synced', async () => {
+      await pressControl('Back');
+      await pressControl('History');
+
+      expect(await screen.findByRole('button', { name: 'Full walkthrough' })).toHaveTextContent(
+        /1 of 612.*1 issue.*Pending/,
+      );
+    });
   });
 
   it('can be downloaded after reconnecting', async () => {
+    stack = await startStack();
+    registerCleanup(stack.stop);
+    await completeWalkWithOneIssue();
     app.setOffline(false);
     await waitFor(() => expect(screen.getByLabelText('Download PDF')).toBeEnabled());
 

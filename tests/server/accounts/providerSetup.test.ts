@@ -3,10 +3,8 @@ import { waitUntil } from '@tests/support/waitUntil';
 
 let stack: Stack;
 
-afterEach(() => stack.stop());
-
-async function startWithIssuer(editIssuer: (issuer: string) => string) {
-  stack = await startStack({
+function startWithIssuer(editIssuer: (issuer: string) => string) {
+  return startStack({
     facilities: [],
     editConfig: ({ organizations }) => {
       const oidc = organizations[0].oidc as { issuer: string };
@@ -19,37 +17,49 @@ function getSignInError() {
   return stack.signIn('staff').then(() => 'no error', String);
 }
 
-it('starts and answers while the provider is down', async () => {
-  await startWithIssuer((issuer) => `${issuer}/not-served`);
+function waitForFailureLog() {
+  return waitUntil(() => stack.backend.logs.find((line) => line.includes('sign-in failed')));
+}
 
-  expect(await getSignInError()).toContain('provider_unavailable');
+describe('a backend that starts while its provider serves no discovery document', () => {
+  beforeAll(async () => {
+    stack = await startWithIssuer((issuer) => `${issuer}/not-served`);
+  });
+  afterAll(() => stack.stop());
+
+  it('reports the provider as unavailable', async () => {
+    expect(await getSignInError()).toContain('provider_unavailable');
+  });
 });
 
-it('does not report a wrong issuer as an inactive account', async () => {
-  await startWithIssuer((issuer) => `${issuer}/`);
+describe('a wrong issuer', () => {
+  let signInError: string;
 
-  expect(await getSignInError()).toContain('provider_unavailable');
+  beforeAll(async () => {
+    stack = await startWithIssuer((issuer) => `${issuer}/`);
+    signInError = await getSignInError();
+  });
+  afterAll(() => stack.stop());
+
+  it('is not reported as an inactive account', () => {
+    expect(signInError).toContain('provider_unavailable');
+  });
+
+  it('is logged with the configured and the actual value', async () => {
+    const { issuer } = stack.identity;
+
+    expect(await waitForFailureLog()).toContain(`\`${issuer}\` (expected \`${issuer}/\`)`);
+  });
 });
 
-it('logs the configured and the actual value of a wrong issuer', async () => {
-  await startWithIssuer((issuer) => `${issuer}/`);
+describe('a wrong client secret', () => {
+  beforeAll(async () => {
+    stack = await startStack({ facilities: [], environment: { SUMMIT_OIDC_SECRET: 'wrong' } });
+    await getSignInError();
+  });
+  afterAll(() => stack.stop());
 
-  await getSignInError();
-
-  const { issuer } = stack.identity;
-  const line = await waitUntil(() =>
-    stack.backend.logs.find((text) => text.includes('sign-in failed')),
-  );
-  expect(line).toContain(`\`${issuer}\` (expected \`${issuer}/\`)`);
-});
-
-it("logs the provider's refusal of a wrong client secret", async () => {
-  stack = await startStack({ facilities: [], environment: { SUMMIT_OIDC_SECRET: 'wrong' } });
-
-  await getSignInError();
-
-  const line = await waitUntil(() =>
-    stack.backend.logs.find((text) => text.includes('sign-in failed')),
-  );
-  expect(line).toContain('invalid_client');
+  it("is logged with the provider's refusal", async () => {
+    expect(await waitForFailureLog()).toContain('invalid_client');
+  });
 });

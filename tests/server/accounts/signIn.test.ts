@@ -33,6 +33,16 @@ it('refuses the inactive login with 403', async () => {
   });
 });
 
+it('finishes a sign-in that began before a restart', async () => {
+  const { token } = await stack.signIn('staff', async (url, login) => {
+    await stack.backend.kill();
+    await stack.backend.start();
+    return stack.authorize(url, login);
+  });
+
+  expect(await createClient(token).request('get', '/me')).toMatchObject({ name: 'Site Staff' });
+});
+
 describe("a browser that holds the provider's session cookie", () => {
   async function signInWithBrowser() {
     const browserFetch = createBrowserFetch();

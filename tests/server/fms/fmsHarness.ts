@@ -8,15 +8,15 @@ import { createApiClient } from '@/api/client';
 import type { Schemas } from '@/api/types';
 
 export const FMS_TYPES = ['fmsA', 'fmsB'] as const;
-export const CODE = 'cedar-park';
-export const OTHER_CODE = 'harbor-road';
+export const FACILITY_CODE = 'cedar-park';
+export const OTHER_FACILITY_CODE = 'harbor-road';
 
-export const sampleUnits = sampleFacilities.find(({ code }) => code === CODE)!.units;
+export const sampleUnits = sampleFacilities.find(({ code }) => code === FACILITY_CODE)!.units;
 const groupAUnits = sampleUnits.filter((unit) => unit.groupName === 'A');
 
 /** Starts the backend with two facilities that hold `units` in one FMS, polled every second. */
 export async function startFmsHarness(fmsType: Schemas['FmsType'], units = groupAUnits) {
-  const facilities = [CODE, OTHER_CODE].map((code) => ({
+  const facilities = [FACILITY_CODE, OTHER_FACILITY_CODE].map((code) => ({
     ...buildFacility({ code, fmsType, unitCount: 0, name: 'Cedar & <Park>' }),
     units,
   }));
@@ -24,9 +24,9 @@ export async function startFmsHarness(fmsType: Schemas['FmsType'], units = group
   const { token } = await stack.signIn('staff');
   const createClient = () => createApiClient({ baseUrl: stack.apiUrl, getToken: () => token });
   const api = createClient();
-  const { id: facilityId } = await findFacility(stack, CODE);
+  const { id: facilityId } = await findFacility(stack, FACILITY_CODE);
 
-  async function listUnits(code = CODE) {
+  async function listUnits(code = FACILITY_CODE) {
     const path = { facilityId: (await findFacility(stack, code)).id };
     const groups = await api.request('get', '/facilities/{facilityId}/groups', { path });
     const listedUnits = [];
@@ -40,7 +40,7 @@ export async function startFmsHarness(fmsType: Schemas['FmsType'], units = group
     return listedUnits;
   }
 
-  async function findUnit(number: string, code = CODE) {
+  async function findUnit(number: string, code = FACILITY_CODE) {
     return (await listUnits(code)).find((unit) => unit.number === number);
   }
 
@@ -57,7 +57,7 @@ export async function startFmsHarness(fmsType: Schemas['FmsType'], units = group
     getChanges,
 
     /** Waits for a successful poll that began after this call. */
-    async waitForPoll(code = CODE) {
+    async waitForPoll(code = FACILITY_CODE) {
       const parameters = [code, new Date().toISOString()];
       const sql = 'SELECT FROM facilities WHERE code = $1 AND fms_synced_at > $2';
       await waitUntil(async () => (await stack.query(sql, parameters)).length);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '@/api/types';
 
-import { CODE, FMS_TYPES, type FmsHarness, startFmsHarness } from './fmsHarness';
+import { FACILITY_CODE, FMS_TYPES, type FmsHarness, startFmsHarness } from './fmsHarness';
 
 describe.each(FMS_TYPES)('%s', (fmsType) => {
   let harness: FmsHarness;
@@ -24,7 +24,7 @@ describe.each(FMS_TYPES)('%s', (fmsType) => {
     });
 
     it('reaches the FMS once, with its text intact', () => {
-      expect(harness.fms.getFacility(CODE).actions).toMatchObject([
+      expect(harness.fms.getFacility(FACILITY_CODE).actions).toMatchObject([
         { type: 'visit', text: `Will pay\n${note}`, performedBy: 'Site Staff' },
       ]);
     });

@@ -1,9 +1,15 @@
 import { buildUnitCheck, buildWalkComplete, buildWalkStart } from '@tests/support/operations';
 import { waitUntil } from '@tests/support/waitUntil';
 
-import { CODE, FMS_TYPES, type FmsHarness, OTHER_CODE, startFmsHarness } from './fmsHarness';
+import {
+  FACILITY_CODE,
+  FMS_TYPES,
+  type FmsHarness,
+  OTHER_FACILITY_CODE,
+  startFmsHarness,
+} from './fmsHarness';
 
-const FAULTS = [
+const POLL_FAULTS = [
   'down',
   'slow',
   'rateLimited',
@@ -25,21 +31,21 @@ async function completeWalk(harness: FmsHarness) {
 }
 
 describe.each(FMS_TYPES)('%s', (fmsType) => {
-  describe.each(FAULTS)('with the fault %s at one facility', (fault) => {
+  describe.each(POLL_FAULTS)('with the fault %s at one facility', (fault) => {
     let harness: FmsHarness;
     let duringFault: Awaited<ReturnType<typeof observeFault>>;
 
     async function observeFault() {
       const { fms } = harness;
-      fms.setFault(fault, { facilityCode: CODE, operation: 'listUnits' });
+      fms.setFault(fault, { facilityCode: FACILITY_CODE, operation: 'listUnits' });
       // A second poll proves that the first has ended; a slow poll is observed while it runs.
       await waitUntil(() => fms.faults.affectedRequestCount >= (fault === 'slow' ? 1 : 2));
-      fms.markPaid(CODE, '104');
-      fms.markPaid(OTHER_CODE, '104');
-      await harness.waitForPoll(OTHER_CODE);
+      fms.markPaid(FACILITY_CODE, '104');
+      fms.markPaid(OTHER_FACILITY_CODE, '104');
+      await harness.waitForPoll(OTHER_FACILITY_CODE);
       return {
         units: await harness.listUnits(),
-        otherFacilityUnit: await harness.findUnit('104', OTHER_CODE),
+        otherFacilityUnit: await harness.findUnit('104', OTHER_FACILITY_CODE),
         walkStatuses: await completeWalk(harness),
       };
     }
@@ -56,7 +62,7 @@ describe.each(FMS_TYPES)('%s', (fmsType) => {
       expect(duringFault.units).toHaveLength(11);
     });
 
-    it('lets a walk carry on', () => {
+    it('applies every item of a walk', () => {
       expect(duringFault.walkStatuses).toEqual(['applied', 'applied', 'applied']);
     });
 

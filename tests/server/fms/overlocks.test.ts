@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { waitUntil } from '@tests/support/waitUntil';
 
-import { CODE, type FmsHarness, startFmsHarness } from './fmsHarness';
+import { FACILITY_CODE, type FmsHarness, startFmsHarness } from './fmsHarness';
 
 let harness: FmsHarness;
 
@@ -41,7 +41,7 @@ describe.each(Object.entries(overlockSenders))('%s during an overlock', (_name, 
   afterAll(() => harness.stack.stop());
 
   it('gives one FMS action', () => {
-    expect(harness.fms.getFacility(CODE).actions).toHaveLength(1);
+    expect(harness.fms.getFacility(FACILITY_CODE).actions).toHaveLength(1);
   });
 
   it('gives one audit event', async () => {
@@ -67,10 +67,10 @@ describe('an overlock', () => {
 
   it('is not undone by a poll that began before it', async () => {
     const { fms } = harness;
-    const scope = { facilityCode: CODE, operation: 'listUnits' } as const;
+    const scope = { facilityCode: FACILITY_CODE, operation: 'listUnits' } as const;
     fms.setFault('slow', scope);
-    fms.updateUnit(CODE, '104', { daysPastDue: 13 });
-    fms.updateUnit(CODE, '101', { number: 'from-slow-poll' });
+    fms.updateUnit(FACILITY_CODE, '104', { daysPastDue: 13 });
+    fms.updateUnit(FACILITY_CODE, '101', { number: 'from-slow-poll' });
     await waitUntil(() => fms.faults.affectedRequestCount);
     await harness.postOverlock('104');
 

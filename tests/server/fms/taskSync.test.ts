@@ -3,11 +3,11 @@ import { waitUntil } from '@tests/support/waitUntil';
 
 import type { Schemas } from '@/api/types';
 
-import { CODE, type FmsHarness, startFmsHarness } from './fmsHarness';
+import { FACILITY_CODE, type FmsHarness, startFmsHarness } from './fmsHarness';
 
 let harness: FmsHarness;
 
-const listFmsTasks = () => harness.fms.getFacility(CODE).tasks;
+const listFmsTasks = () => harness.fms.getFacility(FACILITY_CODE).tasks;
 
 function waitForTask(isExpected: (task: Schemas['Task']) => unknown) {
   return waitUntil(async () => (await harness.getChanges()).tasks.find(isExpected));
@@ -31,7 +31,7 @@ it('sends a new task to the FMS with its content', async () => {
 
   const { fmsTaskId } = await waitForTask((task) => task.fmsTaskId);
   expect(listFmsTasks()).toMatchObject([
-    { ...content, id: fmsTaskId, unitId: harness.fms.getUnit(CODE, '104').id },
+    { ...content, id: fmsTaskId, unitId: harness.fms.getUnit(FACILITY_CODE, '104').id },
   ]);
 });
 
@@ -51,9 +51,9 @@ it.each(['down', 'lostResponse'] as const)(
 );
 
 it('imports a task that was created in the FMS, with its unit', async () => {
-  const unitId = harness.fms.getUnit(CODE, '104').id;
+  const unitId = harness.fms.getUnit(FACILITY_CODE, '104').id;
 
-  const fmsTask = harness.fms.createTask(CODE, { title: 'Cut the lock', unitId });
+  const fmsTask = harness.fms.createTask(FACILITY_CODE, { title: 'Cut the lock', unitId });
 
   expect(await waitForTask((task) => task.fmsTaskId === fmsTask.id)).toMatchObject({
     title: 'Cut the lock',
@@ -66,7 +66,7 @@ it('imports an edit that was made in the FMS', async () => {
   await harness.replayOperations(buildTaskCreate());
   const { id, fmsTaskId } = await waitForTask((task) => task.fmsTaskId);
 
-  harness.fms.updateTask(CODE, fmsTaskId!, { priority: 'high' });
+  harness.fms.updateTask(FACILITY_CODE, fmsTaskId!, { priority: 'high' });
 
   expect(await waitForTask((task) => task.priority === 'high')).toMatchObject({ id });
 });
@@ -75,7 +75,7 @@ it("imports a completion with the FMS's time", async () => {
   await harness.replayOperations(buildTaskCreate());
   const { fmsTaskId } = await waitForTask((task) => task.fmsTaskId);
 
-  const fmsTask = harness.fms.completeTask(CODE, fmsTaskId!);
+  const fmsTask = harness.fms.completeTask(FACILITY_CODE, fmsTaskId!);
 
   const { completedAt } = await waitForTask((task) => task.state === 'complete');
   expect(Date.parse(completedAt!)).toBe(Date.parse(fmsTask.completedAt!));

@@ -1,4 +1,10 @@
-import { CODE, FMS_TYPES, type FmsHarness, sampleUnits, startFmsHarness } from './fmsHarness';
+import {
+  FACILITY_CODE,
+  FMS_TYPES,
+  type FmsHarness,
+  sampleUnits,
+  startFmsHarness,
+} from './fmsHarness';
 
 describe.each(FMS_TYPES)('%s', (fmsType) => {
   let harness: FmsHarness;
@@ -48,13 +54,13 @@ describe.each(FMS_TYPES)('%s', (fmsType) => {
       harness = await startFmsHarness(fmsType);
       renamedUnitId = (await harness.findUnit('105'))?.id;
       const { fms } = harness;
-      fms.markPaid(CODE, '104');
-      fms.deleteUnit(CODE, '102');
-      fms.updateUnit(CODE, '107', { deleted: false });
-      fms.updateUnit(CODE, '105', { number: '0105' });
-      fms.updateUnit(CODE, '112', { walkOrder: 1 });
-      fms.addUnit(CODE, {
-        ...fms.getUnit(CODE, '101'),
+      fms.markPaid(FACILITY_CODE, '104');
+      fms.deleteUnit(FACILITY_CODE, '102');
+      fms.updateUnit(FACILITY_CODE, '107', { deleted: false });
+      fms.updateUnit(FACILITY_CODE, '105', { number: '0105' });
+      fms.updateUnit(FACILITY_CODE, '112', { walkOrder: 1 });
+      fms.addUnit(FACILITY_CODE, {
+        ...fms.getUnit(FACILITY_CODE, '101'),
         number: '201',
         groupName: 'B',
         groupOrder: 2,

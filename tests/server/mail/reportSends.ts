@@ -20,6 +20,13 @@ export function waitForSend(stack: Stack, condition = "state <> 'queued'") {
   );
 }
 
+/** The backend runs on the system clock, so this moves its 60-second leases instead. */
+export async function expireDeliveryLeases(stack: Stack) {
+  await stack.query(
+    "UPDATE report_deliveries SET next_attempt_at = next_attempt_at - interval '60 seconds'",
+  );
+}
+
 export function listDeliveredRecipients(stack: Stack) {
   return stack.mail.messages.flatMap((message) => message.recipients).sort();
 }

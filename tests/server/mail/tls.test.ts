@@ -32,14 +32,20 @@ async function attemptDelivery(tls?: { key: string; cert: string }, environment 
   return mail;
 }
 
-it('signs in and delivers over STARTTLS', async () => {
-  const { tls, certificatePath } = createCertificate();
+describe('a server with a trusted certificate', () => {
+  let mail: Awaited<ReturnType<typeof attemptDelivery>>;
 
-  const mail = await attemptDelivery(tls, { SSL_CERT_FILE: certificatePath });
+  beforeAll(async () => {
+    const { tls, certificatePath } = createCertificate();
+    mail = await attemptDelivery(tls, { SSL_CERT_FILE: certificatePath });
+  });
 
-  expect(mail).toMatchObject({
-    logins: [{ username: 'reports', isEncrypted: true }],
-    messages: [{ recipients: ['owner@example.com'] }],
+  it('receives the credentials over STARTTLS', () => {
+    expect(mail.logins).toEqual([{ username: 'reports', isEncrypted: true }]);
+  });
+
+  it('receives the report', () => {
+    expect(mail.messages).toMatchObject([{ recipients: ['owner@example.com'] }]);
   });
 });
 

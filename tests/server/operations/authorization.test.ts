@@ -4,15 +4,16 @@ import {
   SECOND_ORGANIZATION_EMAIL,
 } from '@tests/support/secondOrganization';
 import type { Stack } from '@tests/support/stack';
+import { submitWorkEmail } from '@tests/support/workEmailPage';
 
 import { type LoginClaims, TEST_LOGINS } from '../../../dev/identity/logins';
 import { type OperationId, OPERATIONS } from './openapi';
 import { CASES, OPERATION_CASES } from './operationCases';
 import { createRecords, type Records, startTwoFacilityStack } from './records';
 import { type Caller, listErrorCodes, sendOperation } from './sendOperation';
-import { signInWithEmail } from './signInWithEmail';
 
 const STAFF_CLAIMS = TEST_LOGINS.staff.claims;
+const UNSIGNED_HEADER = Buffer.from('{"alg":"none"}').toString('base64url');
 const protectedCases = CASES.filter(({ access }) => access !== 'public');
 // Replay answers 200 and rejects each item, so it has tests of its own.
 const facilityCases = CASES.filter(
@@ -25,7 +26,9 @@ let records: Records;
 /** Signs the author of the records in, with `claims` in place of the usual ones. */
 async function signIn(claims: Partial<LoginClaims> = {}, email = FIRST_ORGANIZATION_EMAIL) {
   stack.identity.setClaims('staff', { ...STAFF_CLAIMS, ...claims });
-  const { token } = await signInWithEmail(stack, 'staff', email);
+  const { token } = await stack.signIn('staff', async (pageUrl, login) =>
+    stack.authorize(await submitWorkEmail(pageUrl, email), login),
+  );
   return { apiUrl: stack.apiUrl, token };
 }
 
@@ -51,37 +54,47 @@ it('agrees with openapi.json on which operations are public', () => {
   expect(CASES.filter(({ access, isPublic }) => isPublic !== (access === 'public'))).toEqual([]);
 });
 
-describe('an assigned user with every permission', () => {
-  it.each(protectedCases)('gets an uncacheable success from $id', async ({ id }) => {
-    const { status, body, headers } = await sendCase(await signIn(), id);
+describe.each(protectedCases)('$id, for an assigned user with every permission', ({ id }) => {
+  let response: Awaited<ReturnType<typeof sendCase>>;
 
-    expect(listErrorCodes(body)).toEqual([]);
-    expect(status).toBeLessThan(300);
-    expect(headers['cache-control']).toBe('no-store');
+  beforeAll(async () => {
+    response = await sendCase(await signIn(), id);
+  });
+
+  it('succeeds', () => {
+    expect(listErrorCodes(response.body)).toEqual([]);
+    expect(response.status).toBeLessThan(300);
+  });
+
+  it('forbids caching', () => {
+    expect(response.headers['cache-control']).toBe('no-store');
   });
 });
 
-describe.each<[string, (caller: Required<Caller>) => unknown]>([
-  ['no token', (caller) => (caller.token = '')],
+describe.each<[string, (token: string) => string | Promise<string>]>([
+  ['no token', () => ''],
+  ['a token with a wrong signature', (token) => token.replace(/[^.]+$/, 'A'.repeat(43))],
+  ['an unsigned token', (token) => `${UNSIGNED_HEADER}.${token.split('.')[1]}.`],
   [
-    'a token with a wrong signature',
-    (caller) => (caller.token = caller.token.replace(/[^.]+$/, 'A'.repeat(43))),
-  ],
-  [
-    'an unsigned token',
-    (caller) => {
-      const header = Buffer.from('{"alg":"none"}').toString('base64url');
-      caller.token = `${header}.${caller.token.split('.')[1]}.`;
+    'an expired session',
+    async (token) => {
+      await stack.query("UPDATE sessions SET expires_at = 'epoch'");
+      return token;
     },
   ],
-  ['an expired session', () => stack.query("UPDATE sessions SET expires_at = 'epoch'")],
-  ['a revoked session', (caller) => sendCase(caller, 'signOut')],
-])('a caller with %s', (_name, invalidateCaller) => {
-  let caller: Required<Caller>;
+  [
+    'a revoked session',
+    async (token) => {
+      await sendCase({ apiUrl: stack.apiUrl, token }, 'signOut');
+      return token;
+    },
+  ],
+])('a caller with %s', (_name, invalidateToken) => {
+  let caller: Caller;
 
   beforeAll(async () => {
-    caller = await signIn();
-    await invalidateCaller(caller);
+    const { apiUrl, token } = await signIn();
+    caller = { apiUrl, token: await invalidateToken(token) };
   });
 
   it.each(protectedCases)('gets 401 from $id', async ({ id }) => {

@@ -1,3 +1,6 @@
+import type { Stack } from '@tests/support/stack';
+import { findFacility } from '@tests/support/stackFacility';
+
 import { REPEATABLE_CASES } from './operationCases';
 import {
   createRecords,
@@ -6,8 +9,6 @@ import {
   startTwoFacilityStack,
   TASK_TEXT,
 } from './records';
-import { findFacility } from '@tests/support/stackFacility';
-import type { Stack } from '@tests/support/stack';
 import { callOperation, sendOperation } from './sendOperation';
 
 const DELINQUENCY_DATA = [

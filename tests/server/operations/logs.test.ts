@@ -6,6 +6,7 @@ import { REPEATABLE_CASES } from './operationCases';
 import { createRecords, PRIVATE_TEXT, startTwoFacilityStack } from './records';
 import { sendOperation } from './sendOperation';
 
+const SMTP_USERNAME = 'user';
 const SMTP_PASSWORD = 'smtp-password';
 
 let stack: Stack;
@@ -31,7 +32,7 @@ describe('the most verbose log, after every operation has succeeded and a write 
   beforeAll(async () => {
     const mail = await startMailServer();
     registerCleanup(() => mail.stop());
-    const smtpUrl = mail.smtpUrl.replace('//', `//user:${SMTP_PASSWORD}@`);
+    const smtpUrl = mail.smtpUrl.replace('//', `//${SMTP_USERNAME}:${SMTP_PASSWORD}@`);
     stack = await startTwoFacilityStack({
       environment: { RUST_LOG: 'trace', LATCHWALK_SMTP_URL: smtpUrl },
     });
@@ -76,6 +77,12 @@ describe('the most verbose log, after every operation has succeeded and a write 
 
   it('has no SMTP password', () => {
     expect(findLogLines(SMTP_PASSWORD)).toEqual([]);
+  });
+
+  it('has no SMTP password in the base64 of AUTH PLAIN', () => {
+    const credentials = Buffer.from(`\0${SMTP_USERNAME}\0${SMTP_PASSWORD}`);
+
+    expect(findLogLines(credentials.toString('base64'))).toEqual([]);
   });
 
   it('has no text of a note, task or follow-up', () => {

@@ -18,7 +18,7 @@ export const RECIPIENT = 'owner@example.com';
 export function startTwoFacilityStack(options: StackOptions = {}) {
   const facilities = sampleFacilities
     .filter(({ code }) => ['cedar-park', 'harbor-road'].includes(code))
-    .map((facility) => ({ ...facility, units: facility.units.slice(0, 12), tasks: [] }));
+    .map((facility) => ({ ...facility, units: facility.units.slice(0, 12) }));
   // With the smallest pool, a handler that holds two connections at once fails its test.
   const environment = { LATCHWALK_DATABASE_POOL_SIZE: '2', ...options.environment };
   return startStack({ facilities, ...options, environment });
@@ -80,8 +80,8 @@ export async function createRecords(stack: Stack, author: Caller) {
 export type Records = Awaited<ReturnType<typeof createRecords>>;
 
 /** Starts a stack in which the `staff` login has created the records. */
-export async function startWithRecords(options?: StackOptions) {
-  const stack = await startTwoFacilityStack(options);
+export async function startWithRecords() {
+  const stack = await startTwoFacilityStack();
   const author = { apiUrl: stack.apiUrl, token: (await stack.signIn('staff')).token };
   return { stack, author, records: await createRecords(stack, author) };
 }

@@ -1,11 +1,14 @@
 import { registerCleanup } from '@tests/support/cleanup';
-import { buildUnitCheck } from '@tests/support/operations';
+import { createJpeg } from '@tests/support/fakeServices/jpeg';
+import { buildUnitCheck, buildUnitOwner } from '@tests/support/operations';
+import { downloadPhotoSizes } from '@tests/support/storedPhotos';
 import { startStackClient } from '@tests/support/SyncClient';
 import { waitUntil } from '@tests/support/waitUntil';
 
-import { startRecoveryStack, waitUntilOutboxIsEmpty } from './faults';
-import { addUnitPhoto, PHOTO_SIZE, readPhotoSizes } from './photos';
+import { startRecoveryStack } from './recoveryStack';
 import { canMountVolume, mountSmallVolume } from './smallVolume';
+
+const PHOTO_SIZE = { width: 320, height: 240 };
 
 /** Adds a photo and then a check while the disk is full, and frees the space afterward. */
 async function syncThroughFullDisk() {
@@ -18,7 +21,8 @@ async function syncThroughFullDisk() {
   const walkId = await client.startWalk();
 
   await volume.fillSpace();
-  await addUnitPhoto(client, walkId);
+  const owner = buildUnitOwner(walkId, client.unitIds[0]);
+  const photoId = await client.addPhoto(owner, createJpeg(PHOTO_SIZE));
   const refusal = await waitUntil(() => client.device.network.getRequests('/photos')[0]?.response);
   await client.enqueue(buildUnitCheck(walkId, client.unitIds[0], 'issue'));
   const checkWhileFull = await waitUntil(
@@ -26,8 +30,8 @@ async function syncThroughFullDisk() {
   );
 
   await volume.freeSpace();
-  await waitUntilOutboxIsEmpty(client);
-  return { stack, client, refusal, checkWhileFull };
+  await client.waitUntilOutboxIsEmpty();
+  return { stack, client, photoId, refusal, checkWhileFull };
 }
 
 const describeWithVolume = canMountVolume() ? describe : describe.skip;
@@ -54,6 +58,8 @@ describeWithVolume('a full media disk', () => {
   });
 
   it('receives the photo without a user action once it has space', async () => {
-    expect(await readPhotoSizes(outcome.stack, outcome.client)).toEqual([PHOTO_SIZE]);
+    const { stack, client, photoId } = outcome;
+
+    expect(await downloadPhotoSizes(stack, client)).toEqual({ [photoId]: PHOTO_SIZE });
   });
 });

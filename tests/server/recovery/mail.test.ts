@@ -1,23 +1,41 @@
-import { listDeliveredRecipients, queueReport, waitForSend } from '../mail/reportSends';
-import { BACKEND_CRASH, blockWrites, DATABASE_CRASH } from './faults';
+import type { Stack } from '@tests/support/stack';
+
+import {
+  expireDeliveryLeases,
+  listDeliveredRecipients,
+  queueReport,
+  waitForSend,
+} from '../mail/reportSends';
+import { blockWrites } from './blockWrites';
+import { BACKEND_CRASH, DATABASE_CRASH } from './crashes';
 
 const RECIPIENTS = ['a@example.com', 'b@example.com', 'c@example.com'];
 
-// The SMTP server has accepted a message whose outcome is not recorded, so it may arrive twice.
-it.each([BACKEND_CRASH, DATABASE_CRASH])(
-  'reaches every recipient when $name while a delivery is being recorded',
-  async ({ prepareCrash }) => {
-    const { stack, crashAndRestart } = await prepareCrash();
-    const block = await blockWrites(stack, 'UPDATE ON report_sends');
-    await queueReport(stack, RECIPIENTS);
-    await block.waitUntilBlocked();
+describe.each([BACKEND_CRASH, DATABASE_CRASH])(
+  'when $name while a delivery is being recorded',
+  ({ prepareCrash }) => {
+    let stack: Stack;
 
-    await crashAndRestart();
-    await block.unblockWrites();
-    // Ends the 60-second leases, which run on the system clock.
-    await stack.query('UPDATE report_deliveries SET next_attempt_at = now()');
+    beforeAll(async () => {
+      const crash = await prepareCrash();
+      stack = crash.stack;
+      const block = await blockWrites(stack, 'UPDATE ON report_sends');
+      await queueReport(stack, RECIPIENTS);
+      await block.waitUntilBlocked();
 
-    expect(await waitForSend(stack)).toMatchObject({ state: 'sent' });
-    expect([...new Set(listDeliveredRecipients(stack))]).toEqual(RECIPIENTS);
+      await crash.crashAndRestart();
+      await block.unblockWrites();
+      await expireDeliveryLeases(stack);
+      await waitForSend(stack);
+    });
+
+    it('marks the report as sent', async () => {
+      expect(await stack.query('SELECT state FROM report_sends')).toEqual([{ state: 'sent' }]);
+    });
+
+    // The SMTP server has accepted a message whose outcome is not recorded, so it may arrive twice.
+    it('delivers to every recipient at least once', () => {
+      expect([...new Set(listDeliveredRecipients(stack))]).toEqual(RECIPIENTS);
+    });
   },
 );

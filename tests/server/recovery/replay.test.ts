@@ -7,13 +7,9 @@ import {
 import type { Stack } from '@tests/support/stack';
 import { startStackClient, type SyncClient } from '@tests/support/SyncClient';
 
-import {
-  BACKEND_CRASH,
-  blockWrites,
-  DATABASE_CRASH,
-  UNIT_COUNT,
-  waitUntilOutboxIsEmpty,
-} from './faults';
+import { blockWrites } from './blockWrites';
+import { BACKEND_CRASH, DATABASE_CRASH } from './crashes';
+import { UNIT_COUNT } from './recoveryStack';
 
 /** Syncs the first half of a walk, and returns the operations that finish it. */
 async function syncHalfOfWalk(client: SyncClient) {
@@ -43,7 +39,7 @@ describe.each([
     await block.waitUntilBlocked();
     await crash.crashAndRestart();
     await block.unblockWrites();
-    await waitUntilOutboxIsEmpty(client);
+    await client.waitUntilOutboxIsEmpty();
   });
 
   it('completes the walk with every check', async () => {

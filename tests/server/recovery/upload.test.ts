@@ -1,24 +1,48 @@
+import { createJpeg } from '@tests/support/fakeServices/jpeg';
+import { buildUnitOwner } from '@tests/support/operations';
+import { downloadPhotoSizes } from '@tests/support/storedPhotos';
 import { startStackClient } from '@tests/support/SyncClient';
 
-import { BACKEND_CRASH, blockWrites, DATABASE_CRASH, waitUntilOutboxIsEmpty } from './faults';
-import { addUnitPhoto, PHOTO_SIZE, readPhotoSizes } from './photos';
+import type { ImageSize } from '@/platform/types';
 
-it.each([BACKEND_CRASH, DATABASE_CRASH])(
-  'keeps an acknowledged photo and completes the next when $name during its upload',
-  async ({ prepareCrash }) => {
-    const { stack, crashAndRestart } = await prepareCrash();
-    const client = await startStackClient(stack);
-    const walkId = await client.startWalk();
-    await addUnitPhoto(client, walkId);
-    await client.drainOutbox();
-    const block = await blockWrites(stack, 'UPDATE ON photos');
-    await addUnitPhoto(client, walkId);
-    await block.waitUntilBlocked();
+import { blockWrites } from './blockWrites';
+import { BACKEND_CRASH, DATABASE_CRASH } from './crashes';
 
-    await crashAndRestart();
-    await block.unblockWrites();
-    await waitUntilOutboxIsEmpty(client);
+const PHOTO_SIZE = { width: 320, height: 240 };
 
-    expect(await readPhotoSizes(stack, client)).toEqual([PHOTO_SIZE, PHOTO_SIZE]);
+describe.each([BACKEND_CRASH, DATABASE_CRASH])(
+  'when $name during an upload',
+  ({ prepareCrash }) => {
+    let acknowledgedPhotoId: string;
+    let interruptedPhotoId: string;
+    let sizesById: Record<string, ImageSize>;
+
+    beforeAll(async () => {
+      const { stack, crashAndRestart } = await prepareCrash();
+      const client = await startStackClient(stack);
+      const owner = buildUnitOwner(await client.startWalk(), client.unitIds[0]);
+      acknowledgedPhotoId = await client.addPhoto(owner, createJpeg(PHOTO_SIZE));
+      await client.drainOutbox();
+      const block = await blockWrites(stack, 'UPDATE ON photos');
+      interruptedPhotoId = await client.addPhoto(owner, createJpeg(PHOTO_SIZE));
+      await block.waitUntilBlocked();
+
+      await crashAndRestart();
+      await block.unblockWrites();
+      await client.waitUntilOutboxIsEmpty();
+      sizesById = await downloadPhotoSizes(stack, client);
+    });
+
+    it('keeps the photo that was acknowledged before', () => {
+      expect(sizesById[acknowledgedPhotoId]).toEqual(PHOTO_SIZE);
+    });
+
+    it('completes the interrupted upload', () => {
+      expect(sizesById[interruptedPhotoId]).toEqual(PHOTO_SIZE);
+    });
+
+    it('stores each photo once', () => {
+      expect(Object.keys(sizesById)).toHaveLength(2);
+    });
   },
 );

@@ -1,22 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { startSmallStack } from '@tests/support/smallStack';
-import axios from 'axios';
 
 import { pressSignIn, renderSignedOutApp } from '@tests/support/sessionSteps';
+import { startSmallStack } from '@tests/support/smallStack';
 import type { Stack } from '@tests/support/stack';
+import { submitWorkEmail } from '@tests/support/workEmailPage';
 
 describe('a server with several organizations', () => {
   let stack: Stack;
-
-  /** Submits the backend's work email page, and returns the URL that it redirects to. */
-  async function submitWorkEmail(pageUrl: string, email: string): Promise<string> {
-    const [formUrl, query] = pageUrl.split('?');
-    const response = await axios.post(formUrl, `${query}&email=${encodeURIComponent(email)}`, {
-      maxRedirects: 0,
-      validateStatus: (status) => status === 303,
-    });
-    return response.headers.location;
-  }
 
   async function signInWithEmail(email: string) {
     const { services } = await renderSignedOutApp(stack);

@@ -33,7 +33,7 @@ describe("a second user who signs in after the first user's session expired with
     expect(await stack.query('SELECT action FROM audit_events')).toEqual([]);
   });
 
-  it('signs out, and the note is sent as its author when the first user returns', async () => {
+  it('leaves the note to be sent as its author when the first user returns', async () => {
     await signOut();
 
     await signInAs(app, stack, 'staff');

@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 
+import type { Schemas } from '@/api/types';
 import { startSmallStack } from '@tests/support/smallStack';
+import type { Stack } from '@tests/support/stack';
 
 import { DEVICE_LOGINS, history, UNIT_COUNT } from './history';
 import { type Outcome, runHistory } from './runHistory';
@@ -11,13 +13,12 @@ const SEED = Number(process.env.SYNC_HISTORY_SEED ?? 1);
 
 jest.setTimeout(HISTORY_COUNT * 30_000);
 
-let stack;
-let grants;
+let stack: Stack;
+const grants: Schemas['SessionGrant'][] = [];
 
 beforeAll(async () => {
   // fmsB does not sync tasks, so only the devices write.
   stack = await startSmallStack({ unitCount: UNIT_COUNT, fmsType: 'fmsB' });
-  grants = [];
   for (const login of DEVICE_LOGINS) grants.push(await stack.signIn(login));
 });
 

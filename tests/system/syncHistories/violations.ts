@@ -25,7 +25,7 @@ function getLaterEdits({ saved }: DeviceOutcome, operation: Saved): Saved[] {
   );
 }
 
-function hasArrived(outcome: Outcome, operation: Saved): boolean {
+function isAppliedOnServer(outcome: Outcome, operation: Saved): boolean {
   switch (operation.kind) {
     case 'walk.start':
       return findRow(outcome, 'walk', operation.walkId) !== undefined;
@@ -59,7 +59,7 @@ export function findLostOperations(outcome: Outcome): Saved[] {
   return outcome.devices.flatMap((device) =>
     device.saved.filter(
       (operation) =>
-        !hasArrived(outcome, operation) && getLaterEdits(device, operation).length === 0,
+        !isAppliedOnServer(outcome, operation) && getLaterEdits(device, operation).length === 0,
     ),
   );
 }

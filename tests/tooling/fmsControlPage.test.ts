@@ -1,26 +1,28 @@
-import { type Stack, startStack } from '@tests/support/stack';
+import { startFmsSimulators } from '@tests/support/stack';
 import axios from 'axios';
 
-let stack: Stack;
+import type { FmsSimulators } from '../../dev/fms';
+
+let simulators: FmsSimulators;
 
 function submitForm(path: string, fields: Record<string, string>) {
-  return axios.post<string>(`${stack.fmsControlUrl}${path}`, fields, {
+  return axios.post<string>(`${simulators.controlUrl}${path}`, fields, {
     headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
     validateStatus: null,
   });
 }
 
 beforeEach(async () => {
-  stack = await startStack();
+  simulators = await startFmsSimulators();
 });
-afterEach(() => stack.stop());
+afterEach(() => simulators.stop());
 
 it.each([
   ['markPaid', { daysPastDue: 0 }],
   ['deleteUnit', { deleted: true }],
 ])('applies the command %s to a unit', async (command, expected) => {
   await submitForm('/fmsA/units', { facilityCode: 'cedar-park', unitNumber: ' 104 ', command });
-  expect(stack.fmsA.getUnit('cedar-park', '104')).toMatchObject(expected);
+  expect(simulators.fmsA.getUnit('cedar-park', '104')).toMatchObject(expected);
 });
 
 it('names an unknown unit as text', async () => {
@@ -31,5 +33,8 @@ it('names an unknown unit as text', async () => {
 
 it('sets the fault of one simulator', async () => {
   await submitForm('/fmsB/fault', { fault: 'down' });
-  expect([stack.fmsA.faults.activeFault, stack.fmsB.faults.activeFault]).toEqual([null, 'down']);
+  expect([simulators.fmsA.faults.activeFault, simulators.fmsB.faults.activeFault]).toEqual([
+    null,
+    'down',
+  ]);
 });
