@@ -17,7 +17,6 @@ export interface FacilityOptions extends Partial<Omit<FacilitySeed, 'units'>> {
   code: string;
   unitCount: number;
   groupCount?: number;
-  seed?: number;
 }
 
 const DEFAULT_SIZE: UnitSize = [10, 10];
@@ -42,7 +41,7 @@ function pickTenancy(key: string): Tenancy {
 }
 
 /** Generates the units of `groups`; the same `seed` gives the same units. */
-export function buildUnits(groups: readonly GroupPlan[], seed: number): UnitSeed[] {
+export function buildUnits(groups: readonly GroupPlan[], seed = 1): UnitSeed[] {
   return groups.flatMap(({ sizes = STANDARD_SIZES, numberPrefix = '', ...group }, groupIndex) =>
     Array.from({ length: group.unitCount }, (_, unitIndex) => {
       const number = `${numberPrefix}${group.firstNumber + unitIndex}`;
@@ -66,7 +65,6 @@ export function buildUnits(groups: readonly GroupPlan[], seed: number): UnitSeed
 export function buildFacility({
   unitCount,
   groupCount = 1,
-  seed = 1,
   ...overrides
 }: FacilityOptions): FacilitySeed {
   const getStartIndex = (groupIndex: number): number =>
@@ -82,7 +80,7 @@ export function buildFacility({
     timezone: 'America/Chicago',
     supportsOverlock: overrides.fmsType !== 'fmsB',
     supportsDelinquency: true,
-    units: buildUnits(groups, seed),
+    units: buildUnits(groups),
     ...overrides,
   };
 }

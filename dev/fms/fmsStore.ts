@@ -6,7 +6,6 @@ import type {
   ActionRequest,
   FacilityRecord,
   FacilitySeed,
-  FacilitySettings,
   TaskFields,
   TaskRecord,
   UnitRecord,
@@ -54,10 +53,6 @@ export class FmsStore {
       'facility',
       code,
     );
-  }
-
-  updateFacility(code: string, changes: Partial<FacilitySettings>): void {
-    Object.assign(this.getFacility(code), changes);
   }
 
   getUnit(code: string, number: string): UnitRecord {

@@ -7,9 +7,7 @@ import { startSimulator, type FmsSimulator } from './startSimulator';
 import type { FacilitySeed, FmsType } from './types';
 
 export { buildFacility } from './buildFacility';
-export { FAULTS, type Fault } from './faultInjector';
-export type { UnitSeed } from './types';
-export { sampleFacilities, type FacilitySeed, type FmsSimulator, type FmsType };
+export { sampleFacilities };
 
 export interface FmsSimulatorOptions {
   facilities?: readonly FacilitySeed[];

@@ -2,8 +2,6 @@ import { startHttpServer } from '../http/startHttpServer';
 import { createMailbox } from './mailbox';
 import { type SmtpServer, type SmtpServerOptions, startSmtpServer } from './smtpServer';
 
-export type { ReceivedMessage } from './receivedMessage';
-
 export interface MailServerOptions extends SmtpServerOptions {
   mailboxPort?: number;
 }

@@ -11,9 +11,7 @@ export interface ReceivedAttachment {
 export interface ReceivedMessage {
   /** The envelope recipients, which may be fewer than the To header names. */
   recipients: string[];
-  from: string;
   subject: string;
-  headerNames: string[];
   html: string;
   text: string;
   attachments: ReceivedAttachment[];
@@ -25,9 +23,7 @@ export async function parseMessage(raw: Buffer, recipients: string[]): Promise<R
   const parsed = await simpleParser(raw, { keepCidLinks: true });
   return {
     recipients,
-    from: parsed.from?.text ?? '',
     subject: parsed.subject ?? '',
-    headerNames: [...parsed.headers.keys()],
     html: parsed.html || '',
     text: parsed.text ?? '',
     attachments: parsed.attachments.map((attachment) => ({

@@ -4,9 +4,10 @@ import { buffer } from 'node:stream/consumers';
 
 import { SMTPServer } from 'smtp-server';
 
+import { LOOPBACK_HOST } from '../http/startHttpServer';
 import { parseMessage, type ReceivedMessage } from './receivedMessage';
 
-/** Recipients with these local parts are always refused, so that failures can be tried by hand. */
+/** Recipients with these local parts are always refused: 4xx is temporary, 5xx permanent. */
 export const replyCodesByLocalPart: ReadonlyMap<string, number> = new Map([
   ['bounce', 550],
   ['defer', 451],
@@ -25,9 +26,6 @@ export interface SmtpServer {
   logins: { username: string | undefined; isEncrypted: boolean }[];
   /** The address of every RCPT command received, refused and stalled ones included. */
   attemptedRecipients: string[];
-  /** Answers RCPT for `address` with `replyCode`: 4xx is temporary, 5xx permanent. */
-  refuseRecipient: (address: string, replyCode: number) => void;
-  acceptRecipient: (address: string) => void;
   /** A RCPT command received while stalled is never answered. */
   setStalled: (isStalled: boolean) => void;
   stop: () => Promise<void>;
@@ -42,7 +40,6 @@ export async function startSmtpServer(options: SmtpServerOptions): Promise<SmtpS
   const messages: ReceivedMessage[] = [];
   const logins: SmtpServer['logins'] = [];
   const attemptedRecipients: string[] = [];
-  const replyCodesByAddress = new Map<string, number>();
   let isStalled = false;
 
   const server = new SMTPServer({
@@ -60,7 +57,7 @@ export async function startSmtpServer(options: SmtpServerOptions): Promise<SmtpS
       attemptedRecipients.push(address);
       if (isStalled) return;
       const [localPart = ''] = address.split('@');
-      const replyCode = replyCodesByAddress.get(address) ?? replyCodesByLocalPart.get(localPart);
+      const replyCode = replyCodesByLocalPart.get(localPart);
       callback(replyCode ? buildRefusal(replyCode) : undefined);
     },
     onData(stream, session, callback) {
@@ -75,20 +72,14 @@ export async function startSmtpServer(options: SmtpServerOptions): Promise<SmtpS
   });
   // A killed backend resets its connection, which smtp-server reports as an error of the server.
   server.on('error', (error) => console.warn(`SMTP server: ${error.message}`));
-  const listener = server.listen(options.smtpPort ?? 0, '127.0.0.1');
+  const listener = server.listen(options.smtpPort ?? 0, LOOPBACK_HOST);
   await once(listener, 'listening');
 
   return {
-    smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    smtpUrl: `smtp://${LOOPBACK_HOST}:${(listener.address() as AddressInfo).port}`,
     messages,
     logins,
     attemptedRecipients,
-    refuseRecipient(address, replyCode) {
-      replyCodesByAddress.set(address, replyCode);
-    },
-    acceptRecipient(address) {
-      replyCodesByAddress.delete(address);
-    },
     setStalled(value) {
       isStalled = value;
     },

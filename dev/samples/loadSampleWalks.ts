@@ -73,7 +73,8 @@ async function loadWalk(stack: Stack, walk: SampleWalk, photo: Blob): Promise<vo
   await uploadPhotos(callApi, items, photo);
   for (const { unitNumber, route, body } of walk.fmsActions ?? []) {
     const unit = units.find(({ number }) => number === unitNumber);
-    await callApi(`/units/${unit?.id}/${route}`, { id: randomUUID(), walkId, ...body });
+    if (!unit) throw new Error(`Facility "${walk.facilityName}" has no unit ${unitNumber}`);
+    await callApi(`/units/${unit.id}/${route}`, { id: randomUUID(), walkId, ...body });
   }
   await replayItems(
     callApi,

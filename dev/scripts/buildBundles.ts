@@ -23,9 +23,8 @@ async function readOutputJson<Content>(relativePath: string): Promise<Content> {
 }
 
 async function checkBundle(platform: Platform): Promise<void> {
-  const { bundle, assets } = (await readOutputJson<ExportMetadata>('metadata.json')).fileMetadata[
-    platform
-  ];
+  const { fileMetadata } = await readOutputJson<ExportMetadata>('metadata.json');
+  const { bundle, assets } = fileMetadata[platform];
   const { sources } = await readOutputJson<{ sources: string[] }>(`${bundle}.map`);
   const problems = findBundleProblems({
     sources,

@@ -39,7 +39,6 @@ export interface ServiceOptions {
 export interface Stack extends Pick<FmsSimulators, 'fmsA' | 'fmsB'> {
   apiUrl: string;
   databaseUrl: string;
-  mediaDirectory: string;
   /** The backend's environment variables. */
   environment: Record<string, string>;
   fmsControlUrl: string;
@@ -132,7 +131,6 @@ export async function startServices(options: ServiceOptions): Promise<Stack> {
   return {
     apiUrl,
     databaseUrl,
-    mediaDirectory,
     environment,
     backend,
     identity,

@@ -3,7 +3,6 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { setTimeout as delay } from 'node:timers/promises';
 import { URL } from 'node:url';
 
 import { registerCleanup } from '../cleanup';
@@ -26,7 +25,6 @@ export interface Gateway {
   getRequests(path: PathMatcher): HttpRequest[];
   /** Going offline also cuts the requests in progress and the WebSocket. */
   setOffline(isOffline: boolean): void;
-  setDelay(delayMs: number): void;
   /** Returns a function that removes the interceptor. */
   interceptRequests(path: PathMatcher, interceptor: Interceptor): () => void;
   /** Keeps matching requests waiting until the returned function is called. */
@@ -34,7 +32,6 @@ export interface Gateway {
   /** Stops the open WebSockets from delivering frames, without closing them. */
   stallWebSockets(): void;
   countWebSockets(): number;
-  stop(): void;
 }
 
 export interface Upstream {
@@ -67,7 +64,7 @@ export async function startGateway(upstream: Upstream): Promise<Gateway> {
   const rules = new Set<{ path: PathMatcher; interceptor: Interceptor }>();
   const sockets = new Set<Duplex>();
   const webSockets = new Set<Duplex>();
-  const state = { isOffline: false, delayMs: 0 };
+  let isOffline = false;
 
   async function dispatchRequest(
     request: HttpRequest,
@@ -82,7 +79,6 @@ export async function startGateway(upstream: Upstream): Promise<Gateway> {
     const request = await readRequest(incoming).catch(() => null);
     if (!request) return;
     requests.push(request);
-    if (state.delayMs > 0) await delay(state.delayMs, undefined, { ref: false });
     const matchingRules = [...rules].filter((rule) => matchesPath(rule.path, request));
     const response = await dispatchRequest(
       request,
@@ -93,8 +89,8 @@ export async function startGateway(upstream: Upstream): Promise<Gateway> {
     outgoing.writeHead(response.status, response.headers).end(response.body);
   }
 
-  function setOffline(isOffline: boolean): void {
-    state.isOffline = isOffline;
+  function setOffline(value: boolean): void {
+    isOffline = value;
     if (isOffline) sockets.forEach((socket) => socket.destroy());
   }
 
@@ -107,7 +103,7 @@ export async function startGateway(upstream: Upstream): Promise<Gateway> {
   // An idle timeout could close a connection just as a busy test process reuses it.
   const server = createServer({ keepAliveTimeout: 0 }, serveRequest);
   server.on('connection', (socket) =>
-    state.isOffline ? socket.destroy() : trackSocket(sockets, socket),
+    isOffline ? socket.destroy() : trackSocket(sockets, socket),
   );
   server.on('upgrade', (request, socket, head) => {
     trackSocket(webSockets, socket);
@@ -115,18 +111,16 @@ export async function startGateway(upstream: Upstream): Promise<Gateway> {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  function stop(): void {
+  registerCleanup(() => {
     setOffline(true);
     server.close();
-  }
-  registerCleanup(stop);
+  });
 
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     requests,
     getRequests: (path) => requests.filter((request) => matchesPath(path, request)),
     setOffline,
-    setDelay: (delayMs) => void Object.assign(state, { delayMs }),
     interceptRequests,
     holdRequests(path) {
       let release = () => {};
@@ -139,6 +133,5 @@ export async function startGateway(upstream: Upstream): Promise<Gateway> {
     },
     stallWebSockets: () => webSockets.forEach((socket) => socket.cork()),
     countWebSockets: () => webSockets.size,
-    stop,
   };
 }
