@@ -76,7 +76,7 @@ async fn limit_resets_when_its_window_ends(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn refused_sign_in_says_when_to_retry(pool: PgPool) {
+async fn rate_limited_sign_in_has_a_retry_after_header(pool: PgPool) {
     let app = TestApp::start(pool).await;
     exhaust_sign_in_limit(&app, "127.0.0.1").await;
 

@@ -57,7 +57,7 @@ async fn sign_out_leaves_the_other_device_signed_in(pool: PgPool) {
 #[case::sso_disabled(|config: &mut Config| config.organizations[0].sso_enabled = false, 401)]
 #[case::organization_removed(|config: &mut Config| config.organizations.clear(), 401)]
 #[sqlx::test]
-async fn another_instance_judges_a_session_by_its_own_config(
+async fn another_instance_validates_a_session_with_its_own_config(
     #[case] edit_config: fn(&mut Config),
     #[case] expected_status: u16,
     #[ignore] pool: PgPool,

@@ -84,7 +84,7 @@ async fn pages_follow_the_walk_order(pool: PgPool) {
 #[case::partial_last_page("page=2&size=60", 40, false)]
 #[case::past_the_end("page=4294967295&size=500", 0, false)]
 #[sqlx::test]
-async fn page_says_whether_more_follow(
+async fn only_a_page_before_the_last_sets_has_more(
     #[case] query: &str,
     #[case] expected_count: usize,
     #[case] expected_has_more: bool,

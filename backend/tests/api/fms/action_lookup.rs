@@ -35,7 +35,7 @@ fn build_not_found() -> ResponseTemplate {
 #[case::proxy_not_found(3600, ResponseTemplate::new(404), "pending")]
 #[case::outage(86_400, ResponseTemplate::new(503), "pending")]
 #[sqlx::test]
-async fn only_a_final_answer_resolves_a_pending_action(
+async fn only_a_definitive_response_resolves_a_pending_action(
     #[case] elapsed_seconds: u32,
     #[case] response: ResponseTemplate,
     #[case] expected: &'static str,
@@ -49,7 +49,7 @@ async fn only_a_final_answer_resolves_a_pending_action(
 }
 
 #[sqlx::test]
-async fn an_action_is_audited_when_a_repeated_lookup_finds_it(pool: PgPool) {
+async fn action_is_audited_when_a_repeated_lookup_finds_it(pool: PgPool) {
     let fixture = start_with_pending_overlock(pool).await;
     run_lookup(&fixture, 3600, ResponseTemplate::new(503)).await;
 
@@ -59,7 +59,7 @@ async fn an_action_is_audited_when_a_repeated_lookup_finds_it(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_action_that_the_fms_never_received_is_not_sent_again(pool: PgPool) {
+async fn action_that_the_fms_never_received_is_not_sent_again(pool: PgPool) {
     let fixture = start_with_pending_overlock(pool).await;
 
     run_lookup(&fixture, 60, build_not_found()).await;
@@ -68,7 +68,7 @@ async fn an_action_that_the_fms_never_received_is_not_sent_again(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_second_resolution_adds_no_audit_event(pool: PgPool) {
+async fn second_resolution_adds_no_audit_event(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let id = Uuid::new_v4();
     fixture.post_overlock(json!({ "id": id })).await;

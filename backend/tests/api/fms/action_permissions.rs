@@ -18,7 +18,7 @@ fn get_expected_status(is_permitted: bool) -> StatusCode {
 
 #[rstest]
 #[sqlx::test]
-async fn an_action_needs_its_profile_flag_and_its_facility_flag(
+async fn action_needs_its_profile_flag_and_its_facility_flag(
     #[values(true, false)] can_overlock: bool,
     #[values(true, false)] supports_overlock: bool,
     #[values(true, false)] can_delinquency: bool,
@@ -53,7 +53,7 @@ async fn an_action_needs_its_profile_flag_and_its_facility_flag(
 }
 
 #[sqlx::test]
-async fn a_forbidden_action_does_not_reach_the_fms(pool: PgPool) {
+async fn forbidden_action_does_not_reach_the_fms(pool: PgPool) {
     let mut fixture = FmsFixture::start(pool).await;
     fixture.switch_user(Permissions::default()).await;
 
@@ -63,17 +63,17 @@ async fn a_forbidden_action_does_not_reach_the_fms(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_unit_of_an_unassigned_facility_is_not_found(pool: PgPool) {
+async fn unit_of_an_unassigned_facility_is_not_found(pool: PgPool) {
     let mut fixture = FmsFixture::start(pool).await;
     fixture.facility = fixture.app.create_facility(1).await;
 
     let response = fixture.post_overlock(json!({})).await;
 
-    assert_eq!(response.body["error"]["code"], "unit_not_found");
+    assert_eq!(response.get_error(), (404, "unit_not_found"));
 }
 
 #[sqlx::test]
-async fn the_fms_message_is_withheld_without_the_delinquency_permission(pool: PgPool) {
+async fn fms_message_is_withheld_without_the_delinquency_permission(pool: PgPool) {
     let mut fixture = FmsFixture::start_with_action_response(pool, build_rejected_action()).await;
     fixture
         .switch_user(Permissions {

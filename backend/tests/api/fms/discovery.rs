@@ -43,7 +43,7 @@ async fn only_facilities_with_a_canonical_timezone_are_imported(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_withdrawn_support_flag_removes_the_permission(pool: PgPool) {
+async fn withdrawn_support_flag_removes_the_permission(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
 
     rediscover_facility(
@@ -58,7 +58,7 @@ async fn a_withdrawn_support_flag_removes_the_permission(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_unchanged_facility_keeps_its_version(pool: PgPool) {
+async fn unchanged_facility_keeps_its_version(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let previous_version = fixture.get_facility_version().await;
 
@@ -68,7 +68,7 @@ async fn an_unchanged_facility_keeps_its_version(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_second_connection_cannot_take_over_a_facility_code(pool: PgPool) {
+async fn second_connection_cannot_take_over_a_facility_code(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let mut second_fms = FmsClient::from_config(&fixture.app.state, ORG_ID, "main").unwrap();
     second_fms.connection_id = "second".into();
@@ -79,7 +79,7 @@ async fn a_second_connection_cannot_take_over_a_facility_code(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_facility_of_a_removed_connection_moves_to_the_one_that_lists_it(pool: PgPool) {
+async fn facility_of_a_removed_connection_moves_to_the_one_that_lists_it(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     fixture
         .app
@@ -92,7 +92,7 @@ async fn a_facility_of_a_removed_connection_moves_to_the_one_that_lists_it(pool:
 }
 
 #[sqlx::test]
-async fn a_moved_facility_accepts_older_records_from_its_new_connection(pool: PgPool) {
+async fn moved_facility_accepts_older_records_from_its_new_connection(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     fixture
         .app

@@ -121,14 +121,14 @@ impl FmsFixture {
     }
 
     /// Runs the next scheduled poll, in which the FMS answers `path_pattern` with `responder`.
-    pub async fn poll_with(&self, path_pattern: &str, responder: impl Respond + 'static) {
+    pub async fn poll_route(&self, path_pattern: &str, responder: impl Respond + 'static) {
         self.mock_route("GET", path_pattern, responder).await;
         self.advance_seconds(POLL_INTERVAL_SECONDS);
         assert_eq!(self.run_poll_step().await, StepOutcome::Processed);
     }
 
     pub async fn poll_units(&self, units: &[Value]) {
-        self.poll_with("/units$", build_page(units)).await;
+        self.poll_route("/units$", build_page(units)).await;
     }
 
     /// Requests an overlock of unit 101; `fields` overwrite those of the request.

@@ -69,7 +69,7 @@ async fn size_status_and_days_past_due_are_derived(
 #[case::rate_limited(40, "rejected")]
 #[case::undocumented(99, "pending")]
 #[sqlx::test]
-async fn an_error_code_inside_a_200_is_not_a_success(
+async fn error_code_inside_a_200_is_not_a_success(
     #[case] code: u16,
     #[case] expected: &'static str,
     #[ignore] pool: PgPool,
@@ -85,7 +85,7 @@ async fn an_error_code_inside_a_200_is_not_a_success(
 }
 
 #[sqlx::test]
-async fn a_rejected_follow_up_makes_a_poll_due_at_once(pool: PgPool) {
+async fn rejected_follow_up_makes_a_poll_due_at_once(pool: PgPool) {
     let fixture = FmsFixture::start_with_type(pool, FmsType::FmsB).await;
     fixture
         .mock_route("POST", "/service$", build_xml_response(30, ""))
@@ -97,7 +97,7 @@ async fn a_rejected_follow_up_makes_a_poll_due_at_once(pool: PgPool) {
     assert_eq!(fixture.run_poll_step().await, StepOutcome::Processed);
 }
 
-/// Holds a poll at its last write while the FMS rejects a follow-up.
+/// Blocks a poll at its last write while the FMS rejects a follow-up.
 async fn reject_follow_up_during_poll(fixture: &FmsFixture) {
     let unit_list = build_unit_list([true, false, true], "2027-01-01");
     fixture.mock_route("POST", "/service$", unit_list).await;
@@ -117,7 +117,7 @@ async fn reject_follow_up_during_poll(fixture: &FmsFixture) {
 }
 
 #[sqlx::test]
-async fn a_follow_up_rejected_during_a_poll_makes_another_poll_due(pool: PgPool) {
+async fn follow_up_rejected_during_a_poll_makes_another_poll_due(pool: PgPool) {
     let fixture = FmsFixture::start_with_type(pool, FmsType::FmsB).await;
 
     reject_follow_up_during_poll(&fixture).await;
@@ -126,7 +126,7 @@ async fn a_follow_up_rejected_during_a_poll_makes_another_poll_due(pool: PgPool)
 }
 
 #[sqlx::test]
-async fn a_ledger_note_is_well_formed_whatever_the_user_typed(pool: PgPool) {
+async fn ledger_note_text_is_encoded_as_well_formed_xml(pool: PgPool) {
     let fixture = FmsFixture::start_with_type(pool, FmsType::FmsB).await;
 
     fixture

@@ -13,7 +13,7 @@ const NOTE_TEXTS: &str = "SELECT text FROM notes WHERE delinquency_action_id IS 
 #[case::applied(build_applied_action(), "followUp.logged")]
 #[case::rejected(build_rejected_action(), "followUp.rejected")]
 #[sqlx::test]
-async fn a_follow_up_has_one_audit_event_under_the_delinquency_permission(
+async fn follow_up_has_one_audit_event_under_the_delinquency_permission(
     #[case] fms_response: ResponseTemplate,
     #[case] expected_action: &'static str,
     #[ignore] pool: PgPool,
@@ -32,7 +32,7 @@ async fn a_follow_up_has_one_audit_event_under_the_delinquency_permission(
 }
 
 #[sqlx::test]
-async fn the_fms_receives_the_outcome_note_author_and_expiry(pool: PgPool) {
+async fn fms_receives_the_outcome_note_author_and_expiry(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
 
     fixture
@@ -51,7 +51,7 @@ async fn the_fms_receives_the_outcome_note_author_and_expiry(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_repeated_follow_up_stores_its_note_once(pool: PgPool) {
+async fn repeated_follow_up_stores_its_note_once(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let fields = json!({ "id": Uuid::new_v4(), "note": "On Friday" });
     fixture.post_follow_up(fields.clone()).await;
@@ -75,20 +75,20 @@ async fn text_within_the_limits_is_accepted(#[case] fields: Value, #[ignore] poo
 }
 
 #[rstest]
-#[case::blank_outcome(json!({ "outcome": "  " }), "invalid_text")]
-#[case::long_outcome(json!({ "outcome": "🔒".repeat(201) }), "invalid_text")]
-#[case::long_note(json!({ "note": "🔒".repeat(2001) }), "invalid_text")]
-#[case::null_character(json!({ "note": "a\0b" }), "invalid_text")]
-#[case::overlock_type(json!({ "type": "overlock" }), "invalid_request")]
+#[case::blank_outcome(json!({ "outcome": "  " }), (422, "invalid_text"))]
+#[case::long_outcome(json!({ "outcome": "🔒".repeat(201) }), (422, "invalid_text"))]
+#[case::long_note(json!({ "note": "🔒".repeat(2001) }), (422, "invalid_text"))]
+#[case::null_character(json!({ "note": "a\0b" }), (422, "invalid_text"))]
+#[case::overlock_type(json!({ "type": "overlock" }), (400, "invalid_request"))]
 #[sqlx::test]
-async fn an_invalid_follow_up_is_refused(
+async fn invalid_follow_up_is_refused(
     #[case] fields: Value,
-    #[case] expected_code: &'static str,
+    #[case] expected: (u16, &str),
     #[ignore] pool: PgPool,
 ) {
     let fixture = FmsFixture::start(pool).await;
 
     let response = fixture.post_follow_up(fields).await;
 
-    assert_eq!(response.body["error"]["code"], expected_code);
+    assert_eq!(response.get_error(), expected);
 }

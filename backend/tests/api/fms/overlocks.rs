@@ -23,7 +23,7 @@ async fn start_walk(fixture: &FmsFixture) -> Uuid {
 #[case::removed(false, build_applied_action(), "overlock.removed")]
 #[case::rejected(true, build_rejected_action(), "overlock.rejected")]
 #[sqlx::test]
-async fn a_resolved_overlock_has_one_audit_event(
+async fn resolved_overlock_has_one_audit_event(
     #[case] overlocked: bool,
     #[case] fms_response: ResponseTemplate,
     #[case] expected: &'static str,
@@ -39,7 +39,7 @@ async fn a_resolved_overlock_has_one_audit_event(
 }
 
 #[sqlx::test]
-async fn a_rejection_carries_the_fms_message(pool: PgPool) {
+async fn rejection_carries_the_fms_message(pool: PgPool) {
     let fixture = FmsFixture::start_with_action_response(pool, build_rejected_action()).await;
 
     let response = fixture.post_overlock(json!({})).await;
@@ -48,7 +48,7 @@ async fn a_rejection_carries_the_fms_message(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_rejection_refreshes_the_unit(pool: PgPool) {
+async fn rejection_refreshes_the_unit(pool: PgPool) {
     let fixture = FmsFixture::start_with_action_response(pool, build_rejected_action()).await;
     fixture
         .app
@@ -69,7 +69,7 @@ async fn a_rejection_refreshes_the_unit(pool: PgPool) {
 #[case::empty_success(201, "pending")]
 #[case::empty_conflict(409, "pending")]
 #[sqlx::test]
-async fn a_failed_request_stays_pending_only_if_the_fms_may_have_applied_it(
+async fn failed_request_stays_pending_only_if_the_fms_may_have_applied_it(
     #[case] status: u16,
     #[case] expected: &'static str,
     #[ignore] pool: PgPool,
@@ -101,14 +101,14 @@ async fn concurrent_repeats_reach_the_fms_once(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn concurrent_repeats_receive_the_same_answer(pool: PgPool) {
+async fn concurrent_repeats_each_return_the_resolved_state(pool: PgPool) {
     let (_, states) = post_concurrent_repeats(pool).await;
 
     assert_eq!(states, ["applied"; 3]);
 }
 
 #[sqlx::test]
-async fn an_id_cannot_be_reused_for_a_different_action(pool: PgPool) {
+async fn id_cannot_be_reused_for_a_different_action(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let id = Uuid::new_v4();
     fixture.post_overlock(json!({ "id": id })).await;
@@ -117,21 +117,21 @@ async fn an_id_cannot_be_reused_for_a_different_action(pool: PgPool) {
         .post_overlock(json!({ "id": id, "overlocked": false }))
         .await;
 
-    assert_eq!(response.body["error"]["code"], "id_conflict");
+    assert_eq!(response.get_error(), (409, "id_conflict"));
 }
 
 #[sqlx::test]
-async fn a_pending_overlock_blocks_another_on_its_unit(pool: PgPool) {
+async fn pending_overlock_blocks_another_on_its_unit(pool: PgPool) {
     let fixture = FmsFixture::start_with_action_response(pool, ResponseTemplate::new(504)).await;
     fixture.post_overlock(json!({})).await;
 
     let response = fixture.post_overlock(json!({ "overlocked": false })).await;
 
-    assert_eq!(response.body["error"]["code"], "action_pending");
+    assert_eq!(response.get_error(), (409, "action_pending"));
 }
 
 #[sqlx::test]
-async fn an_overlock_joins_the_users_open_walk(pool: PgPool) {
+async fn overlock_joins_the_users_open_walk(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let walk_id = start_walk(&fixture).await;
 
@@ -141,7 +141,7 @@ async fn an_overlock_joins_the_users_open_walk(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_overlock_does_not_join_a_completed_walk(pool: PgPool) {
+async fn overlock_does_not_join_a_completed_walk(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let walk_id = start_walk(&fixture).await;
     fixture.replay_item(build_walk_complete(walk_id)).await;
@@ -152,7 +152,7 @@ async fn an_overlock_does_not_join_a_completed_walk(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_walk_that_is_not_replayed_yet_does_not_block_an_overlock(pool: PgPool) {
+async fn walk_that_is_not_replayed_yet_does_not_block_an_overlock(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
 
     let response = fixture
@@ -163,12 +163,12 @@ async fn a_walk_that_is_not_replayed_yet_does_not_block_an_overlock(pool: PgPool
 }
 
 #[sqlx::test]
-async fn an_overlock_in_another_users_walk_is_refused(pool: PgPool) {
+async fn overlock_in_another_users_walk_is_refused(pool: PgPool) {
     let mut fixture = FmsFixture::start(pool).await;
     let walk_id = start_walk(&fixture).await;
     fixture.switch_user(ALL_PERMISSIONS).await;
 
     let response = fixture.post_overlock(json!({ "walkId": walk_id })).await;
 
-    assert_eq!(response.body["error"]["code"], "walk_not_found");
+    assert_eq!(response.get_error(), (404, "walk_not_found"));
 }

@@ -29,13 +29,13 @@ fn build_first_page() -> ResponseTemplate {
     json!({ "data": build_units(&["101"]), "as_of": LISTING_TIME }),
 ))]
 #[sqlx::test]
-async fn a_failed_poll_keeps_the_units_and_their_age(
+async fn failed_poll_keeps_the_units_and_their_age(
     #[case] response: ResponseTemplate,
     #[ignore] pool: PgPool,
 ) {
     let fixture = FmsFixture::start(pool).await;
 
-    fixture.poll_with("/units$", response).await;
+    fixture.poll_route("/units$", response).await;
 
     let facilities = fixture.app.get_json(&fixture.user, "/facilities").await;
     assert_eq!(fixture.list_unit_numbers().await, ["101", "102", "103"]);
@@ -43,14 +43,14 @@ async fn a_failed_poll_keeps_the_units_and_their_age(
 }
 
 #[sqlx::test]
-async fn a_failed_second_page_deletes_no_unit(pool: PgPool) {
+async fn failed_second_page_deletes_no_unit(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let responder = |request: &Request| match request.url.query() {
         Some("cursor=2") => ResponseTemplate::new(500),
         _ => build_first_page(),
     };
 
-    fixture.poll_with("/units$", responder).await;
+    fixture.poll_route("/units$", responder).await;
 
     assert_eq!(fixture.list_unit_numbers().await, ["101", "102", "103"]);
 }
@@ -61,7 +61,7 @@ async fn a_failed_second_page_deletes_no_unit(pool: PgPool) {
 #[case::before_retry_after(429, 299, StepOutcome::Idle)]
 #[case::at_retry_after(429, 300, StepOutcome::Processed)]
 #[sqlx::test]
-async fn a_failed_poll_is_repeated_on_schedule(
+async fn failed_poll_is_repeated_on_schedule(
     #[case] status: u16,
     #[case] elapsed_seconds: u32,
     #[case] expected: StepOutcome,
@@ -69,7 +69,7 @@ async fn a_failed_poll_is_repeated_on_schedule(
 ) {
     let fixture = FmsFixture::start(pool).await;
     let response = ResponseTemplate::new(status).insert_header("Retry-After", "300");
-    fixture.poll_with("/units$", response).await;
+    fixture.poll_route("/units$", response).await;
 
     fixture.advance_seconds(elapsed_seconds);
 

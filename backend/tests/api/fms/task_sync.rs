@@ -35,12 +35,12 @@ async fn push_due_tasks(fixture: &FmsFixture) -> usize {
 
 async fn poll_task(fixture: &FmsFixture, fields: Value) {
     fixture
-        .poll_with("/tasks$", build_page(&[build_task(fields)]))
+        .poll_route("/tasks$", build_page(&[build_task(fields)]))
         .await;
 }
 
 #[sqlx::test]
-async fn a_pushed_task_stores_its_fms_id(pool: PgPool) {
+async fn pushed_task_stores_its_fms_id(pool: PgPool) {
     let (fixture, _) = start_with_local_task(pool).await;
 
     push_due_tasks(&fixture).await;
@@ -52,7 +52,7 @@ async fn a_pushed_task_stores_its_fms_id(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_task_completed_before_its_push_is_completed_in_the_fms(pool: PgPool) {
+async fn task_completed_before_its_push_is_completed_in_the_fms(pool: PgPool) {
     let (fixture, task_id) = start_with_local_task(pool).await;
     fixture.replay_item(build_task_complete(task_id)).await;
 
@@ -68,7 +68,7 @@ async fn a_task_completed_before_its_push_is_completed_in_the_fms(pool: PgPool) 
 #[case::too_early(3, 0)]
 #[case::due(4, 1)]
 #[sqlx::test]
-async fn the_retry_delay_doubles(
+async fn retry_delay_doubles(
     #[case] elapsed_seconds: u32,
     #[case] expected_request_count: usize,
     #[ignore] pool: PgPool,
@@ -87,7 +87,7 @@ async fn the_retry_delay_doubles(
 }
 
 #[sqlx::test]
-async fn the_completion_of_a_task_deleted_in_the_fms_is_not_retried(pool: PgPool) {
+async fn completion_of_a_task_deleted_in_the_fms_is_not_retried(pool: PgPool) {
     let (fixture, task_id) = start_with_local_task(pool).await;
     fixture.replay_item(build_task_complete(task_id)).await;
     let response = build_response(404, json!({ "error": "task_not_found" }));
@@ -109,7 +109,7 @@ async fn tasks_of_an_fms_b_facility_are_not_pushed(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_task_whose_push_response_was_lost_is_not_imported_twice(pool: PgPool) {
+async fn task_whose_push_response_was_lost_is_not_imported_twice(pool: PgPool) {
     let (fixture, task_id) = start_with_local_task(pool).await;
 
     poll_task(&fixture, json!({ "reference": task_id })).await;
@@ -121,7 +121,7 @@ async fn a_task_whose_push_response_was_lost_is_not_imported_twice(pool: PgPool)
 }
 
 #[sqlx::test]
-async fn a_poll_does_not_reopen_a_completed_task(pool: PgPool) {
+async fn poll_does_not_reopen_a_completed_task(pool: PgPool) {
     let (fixture, task_id) = start_with_local_task(pool).await;
     push_due_tasks(&fixture).await;
     fixture.replay_item(build_task_complete(task_id)).await;
@@ -145,7 +145,7 @@ async fn changes_made_in_the_fms_are_not_pushed_back(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_task_completed_before_its_first_poll_is_not_imported(pool: PgPool) {
+async fn task_completed_before_its_first_poll_is_not_imported(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
 
     poll_task(&fixture, json!({ "completed_at": ACTION_TIME })).await;
@@ -158,7 +158,7 @@ async fn a_task_completed_before_its_first_poll_is_not_imported(pool: PgPool) {
 #[case::null_character("Fix\0 gate", "Fix gate")]
 #[case::blank(" ", "Task from your FMS")]
 #[sqlx::test]
-async fn an_imported_title_is_fitted_to_our_limits(
+async fn imported_title_is_sanitized(
     #[case] title: String,
     #[case] expected: String,
     #[ignore] pool: PgPool,

@@ -28,7 +28,7 @@ async fn units_are_ranked_in_natural_order(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn the_fms_walk_order_precedes_natural_order(pool: PgPool) {
+async fn fms_walk_order_precedes_natural_order(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let units = [
         build_unit("101", json!({})),
@@ -42,7 +42,7 @@ async fn the_fms_walk_order_precedes_natural_order(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_later_poll_requests_the_changes_since_the_previous_listing(pool: PgPool) {
+async fn later_poll_requests_the_changes_since_the_previous_listing(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     fixture.poll_units(&build_units(&["101"])).await;
 
@@ -55,7 +55,7 @@ async fn a_later_poll_requests_the_changes_since_the_previous_listing(pool: PgPo
 }
 
 #[sqlx::test]
-async fn an_incremental_poll_deletes_only_flagged_units(pool: PgPool) {
+async fn incremental_poll_deletes_only_flagged_units(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     fixture
         .poll_units(&build_units(&["101", "102", "103"]))
@@ -69,7 +69,7 @@ async fn an_incremental_poll_deletes_only_flagged_units(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_poll_without_changes_keeps_the_facility_version(pool: PgPool) {
+async fn poll_without_changes_keeps_the_facility_version(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let previous_version = fixture.get_facility_version().await;
 
@@ -81,7 +81,7 @@ async fn a_poll_without_changes_keeps_the_facility_version(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_poll_without_changes_advances_the_sync_time(pool: PgPool) {
+async fn poll_without_changes_advances_the_sync_time(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
 
     fixture
@@ -93,7 +93,7 @@ async fn a_poll_without_changes_advances_the_sync_time(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_moved_unit_stamps_only_its_previous_and_new_group(pool: PgPool) {
+async fn moved_unit_stamps_only_its_previous_and_new_group(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let build_group_fields =
         |name| json!({ "group": { "id": name, "name": name, "sort_order": 1 } });
@@ -110,7 +110,7 @@ async fn a_moved_unit_stamps_only_its_previous_and_new_group(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_group_without_units_is_deleted(pool: PgPool) {
+async fn group_without_units_is_deleted(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let fields = json!({ "group": { "id": "B", "name": "B", "sort_order": 2 } });
 
@@ -121,7 +121,7 @@ async fn a_group_without_units_is_deleted(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn the_newest_record_wins_where_a_listing_repeats_a_unit(pool: PgPool) {
+async fn newest_record_wins_where_a_listing_repeats_a_unit(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let renamed = build_unit(
         "101",
@@ -136,7 +136,7 @@ async fn the_newest_record_wins_where_a_listing_repeats_a_unit(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_listing_from_before_an_overlock_does_not_undo_it(pool: PgPool) {
+async fn listing_from_before_an_overlock_does_not_undo_it(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     fixture.post_overlock(json!({})).await;
 
@@ -149,7 +149,7 @@ async fn a_listing_from_before_an_overlock_does_not_undo_it(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn an_older_record_does_not_undo_the_renaming_of_its_group(pool: PgPool) {
+async fn older_record_does_not_undo_the_renaming_of_its_group(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let group = json!({ "id": "A", "name": "Annex", "sort_order": 1 });
     let fields = json!({ "group": group, "updated_at": LISTING_TIME });
@@ -162,7 +162,7 @@ async fn an_older_record_does_not_undo_the_renaming_of_its_group(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn a_poll_without_changes_locks_no_unit_row(pool: PgPool) {
+async fn poll_without_changes_locks_no_unit_row(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
 
     fixture

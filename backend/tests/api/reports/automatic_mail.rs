@@ -50,6 +50,21 @@ async fn second_completion_queues_no_second_send(pool: PgPool) {
     assert_eq!(device.app.count_rows("report_sends").await, 1);
 }
 
+#[sqlx::test]
+async fn two_completions_in_one_batch_queue_one_send(pool: PgPool) {
+    let device = Device::start(pool).await;
+    device
+        .apply_items([build_report_setting_update(&[RECIPIENT])])
+        .await;
+    let walk = device.start_walk().await;
+
+    device
+        .apply_items([walk.completion, build_walk_complete(walk.id)])
+        .await;
+
+    assert_eq!(device.app.count_rows("report_sends").await, 1);
+}
+
 #[rstest]
 #[case(&[], "recipients_required")]
 #[case(&[RECIPIENT, "owner@example"], "invalid_recipient")]

@@ -35,7 +35,7 @@ async fn run_job_for_an_hour(device: &Device, mailer: &FakeMailer) -> Vec<i32> {
 }
 
 /// Does what an instance does before it crashes or stalls.
-async fn claim_without_sending(device: &Device) -> Delivery {
+async fn claim_delivery_without_sending(device: &Device) -> Delivery {
     let now = device.app.clock.now();
     claim_delivery(&device.app.state.pool, now, now + LEASE_DURATION)
         .await
@@ -150,7 +150,7 @@ async fn abandoned_delivery_is_due_when_its_lease_ends(
         start_with_queued_mail(pool, &[RECIPIENT]).await,
         FakeMailer::default(),
     );
-    claim_without_sending(&device).await;
+    claim_delivery_without_sending(&device).await;
     device
         .app
         .clock
@@ -164,7 +164,7 @@ async fn abandoned_delivery_is_due_when_its_lease_ends(
 #[sqlx::test]
 async fn failure_after_its_lease_does_not_undo_a_later_success(pool: PgPool) {
     let device = start_with_queued_mail(pool.clone(), &[RECIPIENT]).await;
-    let stale_delivery = claim_without_sending(&device).await;
+    let stale_delivery = claim_delivery_without_sending(&device).await;
     run_job_for_an_hour(&device, &FakeMailer::default()).await;
 
     let outcome = Err(DeliveryFailure::new_temporary("Timed out."));
@@ -176,7 +176,7 @@ async fn failure_after_its_lease_does_not_undo_a_later_success(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn silent_smtp_server_times_out_and_the_send_stays_queued(pool: PgPool) {
+async fn smtp_timeout_keeps_the_send_queued(pool: PgPool) {
     let device = start_with_queued_mail(pool, &[RECIPIENT]).await;
     let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
     let smtp_url = format!("smtp://{}", listener.local_addr().unwrap());

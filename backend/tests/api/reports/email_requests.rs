@@ -1,6 +1,7 @@
 use futures_util::future::join_all;
 
 use super::prelude::*;
+use crate::support::JsonResponse;
 
 async fn start_with_completed_walk(pool: PgPool) -> (Device, Uuid) {
     let device = Device::start(pool).await;
@@ -14,19 +15,37 @@ fn build_addresses(count: usize) -> Value {
         .collect()
 }
 
-#[sqlx::test]
-async fn concurrent_repeats_have_one_effect_and_the_same_answer(pool: PgPool) {
-    let (device, walk_id) = start_with_completed_walk(pool).await;
+async fn post_concurrent_repeats(device: &Device) -> Vec<JsonResponse> {
+    let walk_id = device.create_completed_walk(&["ok"]).await;
     let body = json!({ "id": Uuid::new_v4(), "recipients": [RECIPIENT] });
+    join_all((0..3).map(|_| device.post_email_request(walk_id, &body))).await
+}
 
-    let responses = join_all((0..3).map(|_| device.post_email_request(walk_id, &body))).await;
+#[sqlx::test]
+async fn concurrent_repeats_each_return_the_stored_send(pool: PgPool) {
+    let device = Device::start(pool).await;
 
-    assert!(
-        responses
-            .iter()
-            .all(|response| response.body == responses[0].body)
-    );
+    let responses = post_concurrent_repeats(&device).await;
+
+    let bodies = Vec::from_iter(responses.iter().map(|response| &response.body));
+    assert_eq!(bodies, [&device.get_latest_send().await; 3]);
+}
+
+#[sqlx::test]
+async fn concurrent_repeats_queue_one_delivery(pool: PgPool) {
+    let device = Device::start(pool).await;
+
+    post_concurrent_repeats(&device).await;
+
     assert_eq!(device.app.count_rows("report_deliveries").await, 1);
+}
+
+#[sqlx::test]
+async fn concurrent_repeats_are_audited_once(pool: PgPool) {
+    let device = Device::start(pool).await;
+
+    post_concurrent_repeats(&device).await;
+
     assert_eq!(device.app.count_events("report.requested").await, 1);
 }
 
@@ -40,7 +59,7 @@ async fn id_of_another_walks_send_is_a_conflict(pool: PgPool) {
 
     let response = other_device.post_email_request(other_walk_id, &body).await;
 
-    assert_eq!(response.body["error"]["code"], "id_conflict");
+    assert_eq!(response.get_error(), (409, "id_conflict"));
 }
 
 #[sqlx::test]

@@ -135,5 +135,5 @@ async fn names_each_user_with_a_completed_walk_once_whatever_the_filter(pool: Pg
 async fn invalid_query_is_refused(#[case] query: &str, #[ignore] pool: PgPool) {
     let response = Device::start(pool).await.get_history(query).await;
 
-    assert_eq!(response.body["error"]["code"], "invalid_request");
+    assert_eq!(response.get_error(), (400, "invalid_request"));
 }

@@ -1,15 +1,15 @@
 use super::prelude::*;
 
-async fn read_every_form(device: &Device, walk_id: Uuid) -> Vec<Value> {
-    let mut forms = vec![json!(
+async fn read_representations(device: &Device, walk_id: Uuid) -> Vec<Value> {
+    let mut representations = vec![json!(
         String::from_utf8(device.render_mail(walk_id).await.csv).unwrap()
     )];
     for suffix in ["", "/audit", "/report", "/report/print"] {
         let response = device.get_walk_route(walk_id, suffix).await;
         assert_eq!(response.status, StatusCode::OK);
-        forms.push(response.body);
+        representations.push(response.body);
     }
-    forms
+    representations
 }
 
 #[rstest]
@@ -25,11 +25,11 @@ async fn later_change_leaves_the_report_unchanged(
 ) {
     let device = Device::start(pool).await;
     let walk_id = device.create_detailed_walk().await;
-    let expected = read_every_form(&device, walk_id).await;
+    let expected = read_representations(&device, walk_id).await;
 
     device.app.execute_sql(change).await;
 
-    assert_eq!(read_every_form(&device, walk_id).await, expected);
+    assert_eq!(read_representations(&device, walk_id).await, expected);
 }
 
 #[sqlx::test]
@@ -48,11 +48,11 @@ async fn edited_template_leaves_the_report_unchanged(pool: PgPool) {
             build_walk_complete(walk_id),
         ])
         .await;
-    let expected = read_every_form(&device, walk_id).await;
+    let expected = read_representations(&device, walk_id).await;
 
     let device = device.restart_with_template("Lock is ours").await;
 
-    assert_eq!(read_every_form(&device, walk_id).await, expected);
+    assert_eq!(read_representations(&device, walk_id).await, expected);
 }
 
 #[sqlx::test]

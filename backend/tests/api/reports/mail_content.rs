@@ -83,7 +83,7 @@ async fn html_refers_to_its_photo_by_content_id(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn both_parts_say_how_many_photos_are_still_to_come(pool: PgPool) {
+async fn both_parts_count_the_pending_photos(pool: PgPool) {
     let device = Device::start(pool).await;
     let walk = device.start_walk().await;
     device.add_photos(&walk.owner, 2).await;

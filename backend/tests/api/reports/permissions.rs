@@ -11,17 +11,15 @@ const WITHOUT_REPORTS: Permissions = Permissions {
 
 /// Concatenates every response and mail part that `reader` can get about the walk.
 async fn read_all_text(reader: &Device, walk_id: Uuid) -> String {
+    let mut responses = vec![reader.get_history("").await];
+    for suffix in ["", "/audit", "/report", "/report/print"] {
+        responses.push(reader.get_walk_route(walk_id, suffix).await);
+    }
     let mail = reader.render_mail(walk_id).await;
     let mut parts = vec![mail.html, mail.text, String::from_utf8(mail.csv).unwrap()];
-    parts.push(reader.get_history("").await.body.to_string());
-    for suffix in ["", "/audit", "/report", "/report/print"] {
-        parts.push(
-            reader
-                .get_walk_route(walk_id, suffix)
-                .await
-                .body
-                .to_string(),
-        );
+    for response in responses {
+        assert!(!response.status.is_server_error(), "{}", response.body);
+        parts.push(response.body.to_string());
     }
     parts.concat()
 }
@@ -94,13 +92,17 @@ async fn walk_in_progress_has_no_report(pool: PgPool) {
         .get_walk_route(device.start_walk().await.id, "/report")
         .await;
 
-    assert_eq!(response.body["error"]["code"], "walk_not_completed");
+    assert_eq!(response.get_error(), (409, "walk_not_completed"));
 }
 
 #[rstest]
-#[case("UPDATE users SET can_reports = false WHERE id = (SELECT updated_by FROM report_settings)")]
-#[case("UPDATE users SET is_active = false WHERE id = (SELECT updated_by FROM report_settings)")]
-#[case(
+#[case::permission_removed(
+    "UPDATE users SET can_reports = false WHERE id = (SELECT updated_by FROM report_settings)"
+)]
+#[case::deactivated(
+    "UPDATE users SET is_active = false WHERE id = (SELECT updated_by FROM report_settings)"
+)]
+#[case::unassigned(
     "UPDATE users SET facility_codes = '{}' WHERE id = (SELECT updated_by FROM report_settings)"
 )]
 #[sqlx::test]

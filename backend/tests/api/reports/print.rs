@@ -53,12 +53,9 @@ async fn note_keeps_its_line_breaks(pool: PgPool) {
     let device = Device::start(pool).await;
     let walk_id = device.create_walk_with_note("Latch bent\nLock cut").await;
 
-    assert!(
-        device
-            .get_print_html(walk_id)
-            .await
-            .contains("Latch bent<br/>Lock cut")
-    );
+    let html = device.get_print_html(walk_id).await;
+
+    assert!(html.contains("Latch bent<br/>Lock cut"));
 }
 
 #[sqlx::test]
@@ -70,12 +67,9 @@ async fn note_of_a_unit_without_an_issue_is_shown(pool: PgPool) {
         .apply_items([device.build_check(walk.id, "ok"), note, walk.completion])
         .await;
 
-    assert!(
-        device
-            .get_print_html(walk.id)
-            .await
-            .contains("New lock fitted")
-    );
+    let html = device.get_print_html(walk.id).await;
+
+    assert!(html.contains("New lock fitted"));
 }
 
 #[sqlx::test]
@@ -88,12 +82,9 @@ async fn photo_uploaded_an_hour_after_completion_is_shown(pool: PgPool) {
 
     device.upload_photo(photo_id, build_jpeg(64, 48)).await;
 
-    assert!(
-        device
-            .get_print_html(walk.id)
-            .await
-            .contains(EMBEDDED_IMAGE)
-    );
+    let html = device.get_print_html(walk.id).await;
+
+    assert!(html.contains(EMBEDDED_IMAGE));
 }
 
 #[sqlx::test]
@@ -105,17 +96,13 @@ async fn deleted_photo_is_not_mentioned(pool: PgPool) {
         .apply_items([build_photo_delete(photo_id, &walk.owner), walk.completion])
         .await;
 
-    assert!(
-        !device
-            .get_print_html(walk.id)
-            .await
-            .to_lowercase()
-            .contains("photo")
-    );
+    let html = device.get_print_html(walk.id).await;
+
+    assert!(!html.to_lowercase().contains("photo"));
 }
 
 #[sqlx::test]
-async fn photo_whose_file_is_lost_is_counted_as_left_out(pool: PgPool) {
+async fn photo_whose_file_is_missing_is_counted_as_omitted(pool: PgPool) {
     let device = Device::start(pool).await;
     let walk_id = device.create_detailed_walk().await;
     device
@@ -123,12 +110,9 @@ async fn photo_whose_file_is_lost_is_counted_as_left_out(pool: PgPool) {
         .execute_sql("UPDATE photos SET storage_path = 'lost.jpg'")
         .await;
 
-    assert!(
-        device
-            .get_print_html(walk_id)
-            .await
-            .contains("1 of 1 photo left out")
-    );
+    let html = device.get_print_html(walk_id).await;
+
+    assert!(html.contains("1 of 1 photo left out"));
 }
 
 #[rstest]

@@ -34,17 +34,25 @@ async fn create_large_walk(
 }
 
 #[sqlx::test]
-async fn print_of_300_photos_stays_within_budget_and_counts_those_left_out(pool: PgPool) {
+async fn print_of_300_photos_stays_within_its_byte_budget(pool: PgPool) {
     let (device, walk_id) = create_large_walk(pool, 30, 10).await;
 
     let html = device.get_print_html(walk_id).await;
 
     assert!(html.len() < 4_200_000, "{} bytes", html.len());
+}
+
+#[sqlx::test]
+async fn print_of_300_photos_counts_the_omitted_ones(pool: PgPool) {
+    let (device, walk_id) = create_large_walk(pool, 30, 10).await;
+
+    let html = device.get_print_html(walk_id).await;
+
     assert!(html.contains("270 of 300 photos left out"));
 }
 
 #[sqlx::test]
-async fn print_refers_to_nothing_outside_itself(pool: PgPool) {
+async fn print_embeds_every_image_as_a_data_url(pool: PgPool) {
     let (device, walk_id) = create_large_walk(pool, 4, 10).await;
 
     let html = device.get_print_html(walk_id).await;
@@ -80,20 +88,29 @@ async fn message_with_300_photos_stays_under_10_mb(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn mail_html_stays_under_100_kb_and_says_where_the_list_continues(pool: PgPool) {
+async fn mail_html_stays_under_100_kb(pool: PgPool) {
     let (device, walk_id) = create_large_walk(pool, 60, 1).await;
 
     let html = device.render_mail(walk_id).await.html;
 
     assert!(html.len() < 100_000, "{} bytes", html.len());
+}
+
+#[sqlx::test]
+async fn truncated_mail_refers_to_the_csv_file(pool: PgPool) {
+    let (device, walk_id) = create_large_walk(pool, 60, 1).await;
+
+    let html = device.render_mail(walk_id).await.html;
+
     assert!(html.contains("This list continues in the attached CSV file."));
 }
 
 #[sqlx::test]
-async fn shortened_mail_attaches_only_the_photos_that_it_shows(pool: PgPool) {
+async fn truncated_mail_attaches_only_the_photos_that_it_shows(pool: PgPool) {
     let (device, walk_id) = create_large_walk(pool, 60, 1).await;
 
     let mail = device.render_mail(walk_id).await;
 
+    assert!(!mail.images.is_empty());
     assert_eq!(mail.images.len(), mail.html.matches("<img").count());
 }

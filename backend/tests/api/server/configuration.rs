@@ -60,6 +60,7 @@ fn example_file_is_valid() {
 #[case::explicit_openid_scope(r#""email","#, r#""openid", "email","#)]
 fn equivalent_file_gives_the_same_settings(#[case] original: &str, #[case] replacement: &str) {
     let file_text = EXAMPLE_FILE.replace(original, replacement);
+    assert_ne!(file_text, EXAMPLE_FILE);
 
     let output = run_command("check-config", &file_text, &[]);
 
@@ -70,7 +71,9 @@ fn equivalent_file_gives_the_same_settings(#[case] original: &str, #[case] repla
 fn summary_has_no_secret() {
     let output = run_command("check-config", EXAMPLE_FILE, &[]);
 
-    assert!(!String::from_utf8(output.stdout).unwrap().contains(SECRET));
+    let summary = String::from_utf8(output.stdout).unwrap();
+    assert!(summary.contains("Summit Storage"), "{summary}");
+    assert!(!summary.contains(SECRET), "{summary}");
 }
 
 #[test]

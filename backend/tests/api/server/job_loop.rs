@@ -13,7 +13,7 @@ use crate::support::*;
 #[case::error(|| Err(anyhow::anyhow!("injected error").into()))]
 #[case::panic(|| panic!("injected panic"))]
 #[sqlx::test]
-async fn loop_outlives_a_failed_step(
+async fn loop_continues_after_a_failed_step(
     #[case] fail_step: fn() -> ApiResult<StepOutcome>,
     #[ignore] pool: PgPool,
 ) {

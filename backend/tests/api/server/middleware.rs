@@ -92,7 +92,7 @@ async fn unit_page_is_compressed(pool: PgPool) {
 #[case::readiness("/ready", 503)]
 #[case::authenticated_route("/me", 503)]
 #[sqlx::test]
-async fn database_outage_gives_the_status(
+async fn database_outage_fails_only_the_routes_that_query_it(
     #[case] path: &str,
     #[case] expected_status: u16,
     #[ignore] pool: PgPool,

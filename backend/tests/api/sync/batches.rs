@@ -1,7 +1,7 @@
 //! An invalid item affects only itself.
 
 use super::prelude::*;
-use crate::support::send_request;
+use crate::support::{JsonResponse, send_request};
 
 #[rstest]
 #[case::unknown_kind("kind", json!("unit.paint"))]
@@ -97,28 +97,36 @@ async fn unassigned_facility_rejects_each_item(pool: PgPool) {
     assert_eq!(outcomes, ["facility_not_assigned"; 2]);
 }
 
-#[sqlx::test]
-async fn database_failure_rolls_back_the_batch_without_rejecting_an_item(pool: PgPool) {
-    let device = Device::start(pool).await;
+/// Sends a check and a note while the note's insertion fails. Returns the items and the response.
+async fn send_batch_during_database_failure(device: &Device) -> ([Value; 2], JsonResponse) {
     let walk = device.start_walk().await;
     let items = [
         device.build_check(walk.id, "ok"),
         build_note_add(&walk.owner, "Door bent"),
     ];
-    device
-        .app
-        .execute_sql("ALTER TABLE notes ADD CONSTRAINT injected_fault CHECK (false)")
-        .await;
-    let failed_response = device.send_items(&items).await;
-    device
-        .app
-        .execute_sql("ALTER TABLE notes DROP CONSTRAINT injected_fault")
-        .await;
+    let add_fault = "ALTER TABLE notes ADD CONSTRAINT injected_fault CHECK (false)";
+    device.app.execute_sql(add_fault).await;
+    let response = device.send_items(&items).await;
+    let remove_fault = "ALTER TABLE notes DROP CONSTRAINT injected_fault";
+    device.app.execute_sql(remove_fault).await;
+    (items, response)
+}
 
-    let outcomes = device.replay_items(&items).await;
+#[sqlx::test]
+async fn database_failure_fails_the_request(pool: PgPool) {
+    let device = Device::start(pool).await;
 
-    assert!(failed_response.status.is_server_error());
-    assert_eq!(outcomes, ["applied"; 2]);
+    let (_, response) = send_batch_during_database_failure(&device).await;
+
+    assert_eq!(response.get_error(), (500, "internal"));
+}
+
+#[sqlx::test]
+async fn every_item_is_applied_on_retry_after_a_database_failure(pool: PgPool) {
+    let device = Device::start(pool).await;
+    let (items, _) = send_batch_during_database_failure(&device).await;
+
+    assert_eq!(device.replay_items(items).await, ["applied"; 2]);
 }
 
 #[rstest]
@@ -145,5 +153,5 @@ async fn body_over_one_mebibyte_is_refused(pool: PgPool) {
 
     let response = send_request(device.build_replay_request(&items_json)).await;
 
-    assert_eq!(response.body["error"]["code"], "payload_too_large");
+    assert_eq!(response.get_error(), (413, "payload_too_large"));
 }

@@ -2,15 +2,27 @@ use super::prelude::*;
 
 const STORED_RESULTS: &str = "SELECT result::text FROM unit_checks";
 
-#[sqlx::test]
-async fn repeated_unit_is_stored_once_and_audited_every_time(pool: PgPool) {
-    let device = Device::start(pool).await;
+async fn check_one_unit_in_one_batch(device: &Device, results: [&str; 3]) {
     let walk = device.start_walk().await;
-    let checks = ["ok", "unchecked", "issue"].map(|result| device.build_check(walk.id, result));
-
+    let checks = results.map(|result| device.build_check(walk.id, result));
     device.apply_items(checks).await;
+}
+
+#[sqlx::test]
+async fn unit_repeated_in_a_batch_stores_only_its_last_check(pool: PgPool) {
+    let device = Device::start(pool).await;
+
+    check_one_unit_in_one_batch(&device, ["ok", "unchecked", "issue"]).await;
 
     assert_eq!(device.app.query_strings(STORED_RESULTS).await, ["issue"]);
+}
+
+#[sqlx::test]
+async fn unit_repeated_in_a_batch_is_audited_every_time(pool: PgPool) {
+    let device = Device::start(pool).await;
+
+    check_one_unit_in_one_batch(&device, ["ok", "unchecked", "issue"]).await;
+
     assert_eq!(device.app.count_events("unit.checked").await, 3);
 }
 
@@ -42,20 +54,30 @@ async fn rejected_check_does_not_replace_an_earlier_one_in_its_batch(pool: PgPoo
     assert_eq!(device.app.query_strings(STORED_RESULTS).await, ["ok"]);
 }
 
-#[sqlx::test]
-async fn check_of_a_deleted_unit_is_stored_and_audited(pool: PgPool) {
-    let device = Device::start(pool).await;
-    let walk = device.start_walk().await;
+async fn check_deleted_unit(device: &Device, result: &str) {
+    let check = device.build_check(device.start_walk().await.id, result);
     device
         .app
         .execute_sql("UPDATE units SET deleted = true")
         .await;
+    device.apply_items([check]).await;
+}
 
-    device
-        .apply_items([device.build_check(walk.id, "ok")])
-        .await;
+#[sqlx::test]
+async fn check_of_a_deleted_unit_is_stored(pool: PgPool) {
+    let device = Device::start(pool).await;
+
+    check_deleted_unit(&device, "ok").await;
 
     assert_eq!(device.app.query_strings(STORED_RESULTS).await, ["ok"]);
+}
+
+#[sqlx::test]
+async fn check_of_a_deleted_unit_is_audited(pool: PgPool) {
+    let device = Device::start(pool).await;
+
+    check_deleted_unit(&device, "ok").await;
+
     assert_eq!(device.app.count_events("unit.checked").await, 1);
 }
 

@@ -1,4 +1,4 @@
-//! A client or another backend instance that disappears during a replay.
+//! A client that disconnects during a replay.
 
 use super::prelude::*;
 use crate::support::wait_until;

@@ -32,19 +32,22 @@ async fn repeated_item_of_every_kind_is_a_duplicate(pool: PgPool) {
     assert_eq!(device.app.count_rows("audit_events").await, 9);
 }
 
-#[sqlx::test]
-async fn note_sent_five_times_at_once_is_stored_and_audited_once(pool: PgPool) {
-    let device = Device::start(pool).await;
-    let items = [build_note_add(
-        &device.start_walk().await.owner,
-        "Door bent",
-    )];
-
-    let mut outcomes = join_all((0..5).map(|_| device.replay_items(&items)))
-        .await
-        .concat();
-
+/// Sends one note in five concurrent requests, and returns their outcomes in sorted order.
+async fn replay_note_concurrently(device: &Device) -> Vec<String> {
+    let walk = device.start_walk().await;
+    let items = [build_note_add(&walk.owner, "Door bent")];
+    let replays = (0..5).map(|_| device.replay_items(&items));
+    let mut outcomes = join_all(replays).await.concat();
     outcomes.sort();
+    outcomes
+}
+
+#[sqlx::test]
+async fn concurrent_repeats_of_a_note_are_duplicates(pool: PgPool) {
+    let device = Device::start(pool).await;
+
+    let outcomes = replay_note_concurrently(&device).await;
+
     assert_eq!(
         outcomes,
         [
@@ -55,7 +58,23 @@ async fn note_sent_five_times_at_once_is_stored_and_audited_once(pool: PgPool) {
             "duplicate"
         ]
     );
+}
+
+#[sqlx::test]
+async fn concurrently_repeated_note_is_stored_once(pool: PgPool) {
+    let device = Device::start(pool).await;
+
+    replay_note_concurrently(&device).await;
+
     assert_eq!(device.app.count_rows("notes").await, 1);
+}
+
+#[sqlx::test]
+async fn concurrently_repeated_note_is_audited_once(pool: PgPool) {
+    let device = Device::start(pool).await;
+
+    replay_note_concurrently(&device).await;
+
     assert_eq!(device.app.count_events("note.added").await, 1);
 }
 

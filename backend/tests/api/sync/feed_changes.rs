@@ -1,4 +1,4 @@
-//! A pull with a cursor brings what changed since.
+//! A pull with a cursor returns the rows that changed after it.
 
 use super::prelude::*;
 
@@ -170,5 +170,5 @@ async fn invalid_cursor_is_refused(pool: PgPool) {
 
     let response = device.app.get_json(&device.user, &path).await;
 
-    assert_eq!(response.body["error"]["code"], "invalid_request");
+    assert_eq!(response.get_error(), (400, "invalid_request"));
 }

@@ -1,4 +1,4 @@
-//! A first pull brings open and recent work, not the whole history.
+//! A first pull returns open and recent records, not the whole history.
 
 use chrono::TimeDelta;
 

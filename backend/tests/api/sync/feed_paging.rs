@@ -92,7 +92,7 @@ async fn row_that_changes_between_pages_is_sent_again(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn walk_that_becomes_history_between_pages_arrives_whole(pool: PgPool) {
+async fn walk_superseded_between_pages_is_sent_with_every_check(pool: PgPool) {
     let (device, walk_id) = start_large_walk(pool).await;
     let first_page = device.pull_first_page().await;
     device.apply_items([build_walk_complete(walk_id)]).await;
@@ -105,7 +105,7 @@ async fn walk_that_becomes_history_between_pages_arrives_whole(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn permission_granted_between_pages_brings_earlier_rows(pool: PgPool) {
+async fn permission_granted_between_pages_backfills_earlier_rows(pool: PgPool) {
     let (device, walk_id) = start_large_walk(pool).await;
     device.create_task().await;
     check_every_unit(&device, walk_id, "issue").await;

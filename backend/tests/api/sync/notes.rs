@@ -40,7 +40,7 @@ async fn note_is_returned_with_its_owner_and_author(
 }
 
 #[sqlx::test]
-async fn markup_and_sql_in_a_note_stay_text(pool: PgPool) {
+async fn markup_and_sql_in_a_note_are_stored_verbatim(pool: PgPool) {
     let device = Device::start(pool).await;
     let text = "<script>=1+1\r\n100% '); DROP TABLE notes; -- \\u0000 $1";
 

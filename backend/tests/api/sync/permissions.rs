@@ -65,7 +65,7 @@ async fn upload_of_a_task_photo_needs_the_tasks_permission(pool: PgPool) {
 
     let response = device.upload_photo(photo_id, build_jpeg(64, 48)).await;
 
-    assert_eq!(response.body["error"]["code"], "permission_denied");
+    assert_eq!(response.get_error(), (403, "permission_denied"));
 }
 
 #[sqlx::test]

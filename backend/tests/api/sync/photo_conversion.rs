@@ -5,7 +5,7 @@ use super::prelude::*;
 
 const ROTATE_90_CLOCKWISE: u8 = 6;
 
-async fn upload_and_read(device: &Device, jpeg: Vec<u8>, size: &str) -> Vec<u8> {
+async fn round_trip_photo(device: &Device, jpeg: Vec<u8>, size: &str) -> Vec<u8> {
     let photo_id = device.create_pending_photo().await;
     device.upload_photo(photo_id, jpeg).await;
     device.download_photo(photo_id, size).await
@@ -16,7 +16,7 @@ async fn camera_original_is_stored_upright_within_2048_pixels(pool: PgPool) {
     let device = Device::start(pool).await;
     let jpeg = add_exif(&build_jpeg(4032, 3024), ROTATE_90_CLOCKWISE);
 
-    let image = decode_jpeg(&upload_and_read(&device, jpeg, "full").await);
+    let image = decode_jpeg(&round_trip_photo(&device, jpeg, "full").await);
 
     assert_eq!(image.dimensions(), (1536, 2048));
     // The white top half of the source is now the right half.
@@ -38,7 +38,7 @@ async fn image_is_only_ever_downscaled(
 ) {
     let device = Device::start(pool).await;
 
-    let bytes = upload_and_read(&device, build_jpeg(source.0, source.1), size).await;
+    let bytes = round_trip_photo(&device, build_jpeg(source.0, source.1), size).await;
 
     assert_eq!(decode_jpeg(&bytes).dimensions(), expected);
 }
@@ -47,7 +47,7 @@ async fn image_is_only_ever_downscaled(
 async fn feed_reports_the_stored_dimensions(pool: PgPool) {
     let device = Device::start(pool).await;
 
-    upload_and_read(
+    round_trip_photo(
         &device,
         add_exif(&build_jpeg(64, 48), ROTATE_90_CLOCKWISE),
         "full",
@@ -66,7 +66,7 @@ async fn gps_tags_are_not_stored(
 ) {
     let device = Device::start(pool).await;
 
-    let bytes = upload_and_read(&device, add_exif(&build_jpeg(64, 48), 1), size).await;
+    let bytes = round_trip_photo(&device, add_exif(&build_jpeg(64, 48), 1), size).await;
 
     assert_eq!(decode_jpeg(&bytes).dimensions(), (64, 48));
     assert!(!bytes.windows(4).any(|window| window == b"Exif"));
@@ -93,6 +93,5 @@ async fn unusable_file_is_refused(
 
     let response = device.upload_photo(photo_id, bytes).await;
 
-    assert_eq!(response.status, StatusCode::UNPROCESSABLE_ENTITY);
-    assert_eq!(response.body["error"]["code"], expected);
+    assert_eq!(response.get_error(), (422, expected));
 }

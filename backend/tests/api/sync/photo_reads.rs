@@ -2,8 +2,15 @@
 
 use super::prelude::*;
 
+#[rstest]
+#[case::jpeg("content-type", "image/jpeg")]
+#[case::not_cacheable("cache-control", "no-store")]
 #[sqlx::test]
-async fn photo_is_served_as_an_uncached_jpeg(pool: PgPool) {
+async fn photo_response_has_header(
+    #[case] name: &str,
+    #[case] expected: &str,
+    #[ignore] pool: PgPool,
+) {
     let device = Device::start(pool).await;
     let photo_id = device
         .add_uploaded_photo(&device.start_walk().await.owner)
@@ -11,8 +18,7 @@ async fn photo_is_served_as_an_uncached_jpeg(pool: PgPool) {
 
     let response = device.get_photo(photo_id, "full").await;
 
-    assert_eq!(response.headers()["content-type"], "image/jpeg");
-    assert_eq!(response.headers()["cache-control"], "no-store");
+    assert_eq!(response.headers()[name], expected);
 }
 
 #[rstest]
@@ -73,5 +79,5 @@ async fn path_that_names_no_photo_is_not_found(#[case] storage_path: &str, #[ign
         .get_json(&device.user, &format!("/photos/{storage_path}"))
         .await;
 
-    assert_eq!(response.body["error"]["code"], "photo_not_found");
+    assert_eq!(response.get_error(), (404, "photo_not_found"));
 }

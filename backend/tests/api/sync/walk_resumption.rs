@@ -12,19 +12,28 @@ async fn post_walk(device: &Device, walk_type: &str, template_id: Option<&str>) 
 }
 
 #[sqlx::test]
+async fn request_without_an_open_walk_returns_a_new_walk(pool: PgPool) {
+    let device = Device::start(pool).await;
+
+    let response = post_walk(&device, "full", None).await;
+
+    let walk_id = device.pull_first_page().await.walks[0].id;
+    assert_eq!(
+        response.body,
+        json!({ "walkId": walk_id, "isResumed": false })
+    );
+}
+
+#[sqlx::test]
 async fn new_walk_copies_the_configured_checklist(pool: PgPool) {
     let device = Device::start(pool)
         .await
         .restart_with_template("Correct lock")
         .await;
 
-    let response = post_walk(&device, "checklist", Some("lock-check")).await;
+    post_walk(&device, "checklist", Some("lock-check")).await;
 
     let walk = &device.pull_first_page().await.walks[0];
-    assert_eq!(
-        response.body,
-        json!({ "walkId": walk.id, "isResumed": false })
-    );
     assert_eq!(walk.checklist_items[0].label, "Correct lock");
 }
 
@@ -59,5 +68,5 @@ async fn unknown_template_is_not_found(pool: PgPool) {
 
     let response = post_walk(&device, "checklist", Some("unknown")).await;
 
-    assert_eq!(response.status, StatusCode::NOT_FOUND);
+    assert_eq!(response.get_error(), (404, "not_found"));
 }

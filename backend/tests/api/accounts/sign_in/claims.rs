@@ -123,7 +123,7 @@ async fn facility_claim_assigns_the_facility(#[case] claim: Value, #[ignore] poo
 #[case::standard_boolean_as_text("email_verified", "true", 200)]
 #[case::standard_timestamp_as_text("updated_at", "2027-01-01T00:00:00.000Z", 200)]
 #[sqlx::test]
-async fn claim_sent_as_a_string_is_understood(
+async fn claim_sent_as_a_string_is_parsed(
     #[case] name: &str,
     #[case] value: &str,
     #[case] expected_status: u16,

@@ -129,7 +129,7 @@ async fn concurrent_steps_refresh_a_session_once(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn step_leaves_the_sessions_of_other_organizations(pool: PgPool) {
+async fn step_skips_the_sessions_of_other_organizations(pool: PgPool) {
     let fixture = SignInFixture::start(pool).await;
     fixture.sign_in().await;
     fixture.app.clock.advance_by(TimeDelta::minutes(15));
@@ -140,7 +140,7 @@ async fn step_leaves_the_sessions_of_other_organizations(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn session_without_a_refresh_token_is_left_alone(pool: PgPool) {
+async fn session_without_a_refresh_token_is_not_refreshed(pool: PgPool) {
     let fixture = SignInFixture::start(pool).await;
     fixture.provider.lock_state().grants_refresh_token = false;
     fixture.sign_in().await;

@@ -42,7 +42,7 @@ async fn callback_redirects_to_the_app_with_only_a_code(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn repeated_completion_gives_the_same_answer(pool: PgPool) {
+async fn repeated_completion_returns_the_same_response(pool: PgPool) {
     let fixture = SignInFixture::start(pool).await;
     let code = fixture.fetch_app_code().await;
     let first = fixture.post_complete(&code, CODE_VERIFIER).await;
@@ -67,7 +67,7 @@ async fn concurrent_completions_leave_one_session(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn code_is_useless_without_its_verifier(pool: PgPool) {
+async fn code_with_another_verifier_is_refused(pool: PgPool) {
     let fixture = SignInFixture::start(pool).await;
     let code = fixture.fetch_app_code().await;
 

@@ -14,7 +14,7 @@ pub const DISCOVERY_PATH: &str = "/.well-known/openid-configuration";
 /// 2100-01-01, later than any test's clock.
 const ID_TOKEN_EXPIRY: u64 = 4_102_444_800;
 
-/// An OpenID provider whose answers a test edits. It rotates its refresh token on every use.
+/// An OpenID provider whose responses a test edits. It rotates its refresh token on every use.
 pub struct FakeProvider {
     server: MockServer,
     state: Arc<Mutex<ProviderState>>,

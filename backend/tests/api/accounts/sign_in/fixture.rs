@@ -12,7 +12,7 @@ use crate::support::*;
 
 pub const CODE_VERIFIER: &str = "the-verifier-that-the-app-holds";
 
-/// Plays the app and the browser between the application and a fake provider.
+/// Sends the requests of the app and the browser to an application with a fake provider.
 pub struct SignInFixture {
     pub app: TestApp,
     pub provider: FakeProvider,
@@ -85,7 +85,7 @@ impl SignInFixture {
             .await
     }
 
-    /// Runs the whole flow and returns the answer to its last request.
+    /// Runs the whole flow and returns the response to its last request.
     pub async fn attempt_sign_in(&self) -> JsonResponse {
         self.post_complete(&self.fetch_app_code().await, CODE_VERIFIER)
             .await

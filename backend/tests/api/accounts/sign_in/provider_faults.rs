@@ -29,9 +29,9 @@ async fn start_reports_a_provider_outage(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn start_times_out_on_a_silent_provider(pool: PgPool) {
-    let silent_listener = std::net::TcpListener::bind("127.0.0.1:0").unwrap();
-    let issuer = format!("http://{}", silent_listener.local_addr().unwrap());
+async fn start_times_out_on_an_unresponsive_provider(pool: PgPool) {
+    let unresponsive_listener = std::net::TcpListener::bind("127.0.0.1:0").unwrap();
+    let issuer = format!("http://{}", unresponsive_listener.local_addr().unwrap());
     let fixture = SignInFixture::start_with_config(pool, |config| {
         config.organizations[0].oidc.issuer = IssuerUrl::new(issuer).unwrap();
     })
@@ -66,7 +66,7 @@ async fn user_info_outage_fails_the_sign_in_instead_of_dropping_claims(pool: PgP
 
 #[rstest]
 #[case::wrong_client_secret("invalid_client", (503, "provider_unavailable"))]
-#[case::spent_code("invalid_grant", (400, "sign_in_failed"))]
+#[case::redeemed_code("invalid_grant", (400, "sign_in_failed"))]
 #[sqlx::test]
 async fn token_error_is_not_an_inactive_account(
     #[case] token_error: &'static str,

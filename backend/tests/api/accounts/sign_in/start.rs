@@ -24,7 +24,7 @@ async fn authorization_url_has_parameter(
 }
 
 #[sqlx::test]
-async fn one_organization_goes_straight_to_its_provider(pool: PgPool) {
+async fn single_organization_starts_at_its_provider(pool: PgPool) {
     let fixture = SignInFixture::start(pool).await;
 
     let url = fixture.fetch_authorization_url().await;

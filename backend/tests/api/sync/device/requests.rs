@@ -41,7 +41,7 @@ impl Device {
             .collect()
     }
 
-    /// Replays items that are only the set-up of a test.
+    /// Replays `items`, and asserts that each is applied.
     pub async fn apply_items(&self, items: impl AsRef<[Value]>) {
         let expected = vec!["applied"; items.as_ref().len()];
         assert_eq!(self.replay_items(items).await, expected);
