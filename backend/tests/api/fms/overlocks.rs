@@ -131,6 +131,17 @@ async fn pending_overlock_blocks_another_on_its_unit(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn overlock_that_times_out_on_the_facility_lock_does_not_reach_the_fms(pool: PgPool) {
+    let fixture = FmsFixture::start(pool).await;
+    fixture.app.shorten_lock_timeout().await;
+    let _lock_holder = fixture.app.lock_facility(&fixture.facility).await;
+
+    fixture.post_overlock(json!({})).await;
+
+    assert!(fixture.list_requests("POST", "/actions").await.is_empty());
+}
+
+#[sqlx::test]
 async fn overlock_joins_the_users_open_walk(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
     let walk_id = start_walk(&fixture).await;

@@ -56,6 +56,21 @@ async fn edited_template_leaves_the_report_unchanged(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn task_replayed_after_completion_leaves_the_report_unchanged(pool: PgPool) {
+    let device = Device::start(pool).await;
+    let walk_id = device.create_completed_walk(&["ok"]).await;
+    let expected = device.get_print_html(walk_id).await;
+    let task = merge_payload(
+        build_task_create(Uuid::new_v4()),
+        json!({ "walkId": walk_id }),
+    );
+
+    device.apply_items([task]).await;
+
+    assert_eq!(device.get_print_html(walk_id).await, expected);
+}
+
+#[sqlx::test]
 async fn unit_deleted_before_completion_is_left_out(pool: PgPool) {
     let device = Device::start(pool).await;
     let walk = device.start_walk().await;

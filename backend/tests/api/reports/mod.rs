@@ -12,6 +12,7 @@ mod permissions;
 mod print;
 mod requests;
 mod size_limits;
+mod timezones;
 mod walks;
 
 /// What nearly every test of this directory uses.

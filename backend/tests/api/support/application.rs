@@ -1,4 +1,5 @@
 use std::sync::Arc;
+use std::time::Duration;
 
 use latchwalk_server::config::Config;
 use latchwalk_server::server::serve_requests;
@@ -11,6 +12,9 @@ use tokio::net::TcpListener;
 use tokio_util::sync::CancellationToken;
 
 use super::{FakeClock, TestUser, build_config};
+
+/// Fails a test whose request would otherwise block forever.
+const REQUEST_TIMEOUT: Duration = Duration::from_secs(120);
 
 /// The real router on a loopback port. Jobs do not run; a test calls their step functions.
 pub struct TestApp {
@@ -62,7 +66,8 @@ impl TestApp {
 
     pub fn build_anonymous_request(&self, method: Method, path: &str) -> RequestBuilder {
         let url = format!("{}{path}", self.base_url);
-        self.state.http_client.request(method, url)
+        let request = self.state.http_client.request(method, url);
+        request.timeout(REQUEST_TIMEOUT)
     }
 
     pub fn build_request(&self, user: &TestUser, method: Method, path: &str) -> RequestBuilder {

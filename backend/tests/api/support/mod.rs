@@ -5,6 +5,7 @@ mod builders;
 mod clock;
 mod config;
 mod database;
+mod facility_lock;
 mod json;
 mod polling;
 

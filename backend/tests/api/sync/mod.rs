@@ -7,6 +7,7 @@ mod checks;
 mod device;
 mod disconnects;
 mod duplicates;
+mod facility_lock;
 mod feed_changes;
 mod feed_first_pull;
 mod feed_paging;

@@ -24,6 +24,17 @@ async fn camera_original_is_stored_upright_within_2048_pixels(pool: PgPool) {
     assert_eq!(image.get_pixel(1535, 2047).0, [255]);
 }
 
+#[sqlx::test]
+async fn task_photo_is_stored_within_2048_pixels(pool: PgPool) {
+    let device = Device::start(pool).await;
+    let photo_id = device.add_photo(&device.create_task().await.owner).await;
+
+    device.upload_photo(photo_id, build_jpeg(4096, 64)).await;
+
+    let image = decode_jpeg(&device.download_photo(photo_id, "full").await);
+    assert_eq!(image.dimensions(), (2048, 32));
+}
+
 #[rstest]
 #[case::small_image((800, 600), "full", (800, 600))]
 #[case::thumbnail((800, 600), "thumbnail", (400, 300))]

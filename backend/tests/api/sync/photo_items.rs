@@ -49,6 +49,17 @@ async fn limit_applies_to_each_unit_separately(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn limit_applies_to_each_walk_separately(pool: PgPool) {
+    let device = Device::start(pool).await;
+    let first_walk = device.start_walk().await;
+    device.add_photos(&first_walk.owner, 10).await;
+    device.apply_items([first_walk.completion]).await;
+    let photo = build_photo_add(Uuid::new_v4(), &device.start_walk().await.owner);
+
+    assert_eq!(device.replay_items([photo]).await, ["applied"]);
+}
+
+#[sqlx::test]
 async fn deleted_photo_does_not_count_toward_the_limit(pool: PgPool) {
     let device = Device::start(pool).await;
     let owner = device.start_walk().await.owner;

@@ -1,5 +1,8 @@
 use super::prelude::*;
 
+const REGULAR_WALKS: &str = "walks WHERE NOT is_conflict_copy";
+const CONFLICT_COPIES: &str = "walks WHERE is_conflict_copy";
+
 async fn get_resulting_walk_id(device: &Device, item: &Value) -> Uuid {
     let response = device.send_items([item.clone()]).await;
     serde_json::from_value(response.body["results"][0]["walkId"].clone()).unwrap()
@@ -85,10 +88,7 @@ async fn differing_start_is_stored_as_a_conflict_copy(
     let start = merge_payload(build_checklist_walk_start(copy_id), fields);
 
     assert_eq!(get_resulting_walk_id(&device, &start).await, copy_id);
-    assert_eq!(
-        device.app.count_rows("walks WHERE is_conflict_copy").await,
-        1
-    );
+    assert_eq!(device.app.count_rows(CONFLICT_COPIES).await, 1);
 }
 
 #[sqlx::test]
@@ -101,10 +101,7 @@ async fn start_with_another_scope_is_stored_as_a_conflict_copy(pool: PgPool) {
         .apply_items([merge_payload(build_walk_start(Uuid::new_v4()), scope)])
         .await;
 
-    assert_eq!(
-        device.app.count_rows("walks WHERE is_conflict_copy").await,
-        1
-    );
+    assert_eq!(device.app.count_rows(CONFLICT_COPIES).await, 1);
 }
 
 #[sqlx::test]
@@ -114,13 +111,7 @@ async fn start_after_a_completion_creates_a_regular_walk(pool: PgPool) {
 
     device.start_walk().await;
 
-    assert_eq!(
-        device
-            .app
-            .count_rows("walks WHERE NOT is_conflict_copy")
-            .await,
-        2
-    );
+    assert_eq!(device.app.count_rows(REGULAR_WALKS).await, 2);
 }
 
 #[sqlx::test]
@@ -131,13 +122,23 @@ async fn each_user_has_a_separate_open_walk(pool: PgPool) {
 
     colleague.start_walk().await;
 
-    assert_eq!(
-        device
-            .app
-            .count_rows("walks WHERE NOT is_conflict_copy")
-            .await,
-        2
-    );
+    assert_eq!(device.app.count_rows(REGULAR_WALKS).await, 2);
+}
+
+#[sqlx::test]
+async fn user_has_a_separate_open_walk_at_each_facility(pool: PgPool) {
+    let mut device = Device::start(pool).await;
+    device.start_walk().await;
+    let other_facility = device.app.create_facility(1).await;
+    device
+        .app
+        .assign_facilities(&device.user, &[&device.facility, &other_facility])
+        .await;
+    device.facility = other_facility.into();
+
+    device.start_walk().await;
+
+    assert_eq!(device.app.count_rows(REGULAR_WALKS).await, 2);
 }
 
 #[rstest]
