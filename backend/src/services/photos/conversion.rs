@@ -59,7 +59,10 @@ async fn run_with_permits<Output: Send + 'static>(
         .context("acquiring image permits")?;
     tokio::task::spawn_blocking(move || {
         let _permits = permits;
-        operation()
+        let result = operation();
+        // mimalloc otherwise keeps the freed pixels resident for four seconds, beside the next image.
+        mimalloc::collect(true);
+        result
     })
     .await
     .context("converting the image")?
