@@ -13,7 +13,7 @@ const OUTAGE_SQL_STATE_PREFIXES: [&str; 5] = [
     "25P03", // idle_in_transaction_session_timeout
     "53",    // insufficient resources
     "55P03", // lock_timeout
-    "57",    // operator intervention, such as a restart
+    "57",    // operator intervention, such as a restart or statement_timeout
 ];
 
 pub type ApiResult<T> = Result<T, ApiError>;

@@ -19,6 +19,7 @@ use crate::state::AppState;
 const SMTP_TIMEOUT: Duration = Duration::from_secs(30);
 /// Covers rendering and `SMTP_TIMEOUT`.
 pub const LEASE_DURATION: Duration = Duration::from_secs(60);
+const RECORD_RETRY_DELAY: Duration = Duration::from_millis(500);
 /// With two, one stalled SMTP session does not delay other mail.
 const WORKER_COUNT: usize = 2;
 
@@ -36,14 +37,23 @@ pub fn spawn_jobs(state: &AppState, shutdown: &CancellationToken) -> anyhow::Res
 /// Makes one attempt for one recipient.
 pub async fn deliver_next_message(state: &AppState, mailer: &dyn Mailer) -> ApiResult<StepOutcome> {
     let now = state.clock.now();
-    let Some(delivery) = claim_delivery(&state.pool, now, now + LEASE_DURATION).await? else {
+    let lease_end = now + LEASE_DURATION;
+    let Some(delivery) = claim_delivery(&state.pool, now, lease_end).await? else {
         return Ok(StepOutcome::Idle);
     };
     let span = tracing::info_span!("report_mail", send_id = %delivery.send_id, delivery.attempts);
     let outcome = attempt_delivery(state, mailer, &delivery)
         .instrument(span)
         .await;
-    record_outcome(&state.pool, &delivery, outcome, state.clock.now()).await?;
+    // A message whose outcome is not recorded by `lease_end` is sent again.
+    while let Err(error) = record_outcome(&state.pool, &delivery, &outcome, state.clock.now()).await
+    {
+        if state.clock.now() >= lease_end {
+            return Err(error.into());
+        }
+        tracing::warn!(send_id = %delivery.send_id, "recording the outcome failed: {error}");
+        tokio::time::sleep(RECORD_RETRY_DELAY).await;
+    }
     Ok(StepOutcome::Processed)
 }
 

@@ -14,8 +14,9 @@ pub const VERSION_CHANNEL: &str = "facility_version";
 
 /// An instance that freezes or loses its network while it holds the lock must neither block the
 /// facility for good nor fill the pools of the other instances with waiting writers.
+/// `lock_timeout` would start again each time that a writer advances in the row's queue.
 const BEGIN_WITH_TIMEOUTS: &str = "BEGIN;
-                                   SET LOCAL lock_timeout = '10s';
+                                   SET LOCAL statement_timeout = '10s';
                                    SET LOCAL idle_in_transaction_session_timeout = '30s'";
 
 /// Holds the lock on a facility's version row, which serializes the facility's writes.

@@ -67,11 +67,11 @@ pub async fn claim_delivery(
 pub async fn record_outcome(
     pool: &PgPool,
     delivery: &Delivery,
-    outcome: Result<(), DeliveryFailure>,
+    outcome: &Result<(), DeliveryFailure>,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     let retry_delay = RETRY_DELAYS.get(delivery.attempts as usize - 1);
-    let (state, next_attempt_at) = match (&outcome, retry_delay) {
+    let (state, next_attempt_at) = match (outcome, retry_delay) {
         (Ok(()), _) => (ReportSendState::Sent, now),
         (Err(failure), Some(delay)) if !failure.is_permanent => {
             (ReportSendState::Queued, now + *delay)
@@ -93,7 +93,7 @@ pub async fn record_outcome(
         delivery.attempts,
         state as _,
         next_attempt_at,
-        outcome.err().map(|failure| failure.reason),
+        outcome.as_ref().err().map(|failure| &failure.reason),
     )
     .execute(transaction.connection())
     .await?;

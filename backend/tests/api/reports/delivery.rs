@@ -168,11 +168,22 @@ async fn failure_after_its_lease_does_not_undo_a_later_success(pool: PgPool) {
     run_job_for_an_hour(&device, &FakeMailer::default()).await;
 
     let outcome = Err(DeliveryFailure::new_temporary("Timed out."));
-    record_outcome(&pool, &stale_delivery, outcome, device.app.clock.now())
+    record_outcome(&pool, &stale_delivery, &outcome, device.app.clock.now())
         .await
         .unwrap();
 
     assert_eq!(get_send_status(&device).await, json!(["sent", 2, null]));
+}
+
+#[sqlx::test]
+async fn message_is_sent_once_when_the_first_write_of_its_outcome_fails(pool: PgPool) {
+    let device = start_with_queued_mail(pool, &[RECIPIENT]).await;
+    let mailer = FakeMailer::default();
+    device.app.time_out_next_lock().await;
+
+    run_job_for_an_hour(&device, &mailer).await;
+
+    assert_eq!(mailer.list_recipients(), [RECIPIENT]);
 }
 
 #[sqlx::test]

@@ -30,7 +30,7 @@ async fn start_idle_lock_holder(device: &Device) -> FacilityTransaction {
 }
 
 #[rstest]
-#[case::lock("lock_timeout", "10s")]
+#[case::statement("statement_timeout", "10s")]
 #[case::idle("idle_in_transaction_session_timeout", "30s")]
 #[sqlx::test]
 async fn transaction_sets_its_timeout(
@@ -105,6 +105,15 @@ async fn commit_after_the_idle_timeout_is_reported_as_unavailable(pool: PgPool) 
     device.create_task().await;
 
     let error = ApiError::from(lock_holder.commit().await.unwrap_err());
+
+    assert_eq!(error.into_client_detail().code, ErrorCode::Unavailable);
+}
+
+#[sqlx::test]
+async fn statement_timeout_is_reported_as_unavailable(pool: PgPool) {
+    let statements = sqlx::raw_sql("SET LOCAL statement_timeout = '10ms'; SELECT pg_sleep(10)");
+
+    let error = ApiError::from(statements.execute(&pool).await.unwrap_err());
 
     assert_eq!(error.into_client_detail().code, ErrorCode::Unavailable);
 }
