@@ -20,9 +20,7 @@ export function OverlocksScreen(): ReactElement {
   const flow = useOverlockFlow();
   if (!facilityUnits) return <FallbackScreen title="Overlocks" />;
 
-  const subtitle = fmsSyncedAt
-    ? `From your FMS at ${formatTimestamp(fmsSyncedAt, timezone, clock.now())}`
-    : undefined;
+  const subtitle = `From your FMS at ${formatTimestamp(fmsSyncedAt, timezone, clock.now())}`;
   return (
     <Screen>
       <Header title="Overlocks" subtitle={subtitle} hasBackButton />

@@ -23,7 +23,6 @@ export function formatLastWalkDay({ lastWalk, timezone }: Facility, now: Date): 
 
 /** Returns null while the FMS data is recent. */
 export function formatStaleFmsWarning({ fmsSyncedAt }: Facility, now: Date): string | null {
-  if (!fmsSyncedAt) return "Your FMS hasn't sent any units yet.";
   if (now.getTime() - Date.parse(fmsSyncedAt) < STALE_FMS_DATA_AGE_MS) return null;
   return `FMS data is ${formatDuration(fmsSyncedAt, now)} old. You can keep walking.`;
 }

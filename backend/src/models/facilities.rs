@@ -31,7 +31,7 @@ pub struct Facility {
     pub open_walk_count: i64,
     pub last_walk: Option<LastWalk>,
     /// When the unit data was last read from the FMS.
-    pub fms_synced_at: Option<DateTime<Utc>>,
+    pub fms_synced_at: DateTime<Utc>,
 }
 
 /// The most recently completed walk of a facility, by any user.

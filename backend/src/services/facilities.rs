@@ -15,7 +15,7 @@ pub async fn list_facilities(
 ) -> ApiResult<Vec<Facility>> {
     let rows = sqlx::query!(
         r#"SELECT f.id, f.name, f.fms_type AS "fms_type: FmsType", f.timezone,
-                  f.supports_overlock, f.supports_delinquency, f.fms_synced_at,
+                  f.supports_overlock, f.supports_delinquency, f.fms_synced_at AS "fms_synced_at!",
                   (SELECT count(*)
                    FROM walks
                    WHERE facility_id = f.id AND state = 'inProgress') AS "open_walk_count!",

@@ -23,7 +23,7 @@ function getPaymentFacts({ status, delinquent, daysPastDue }: Schemas['Unit']): 
 export function FmsFactsCard({ unit }: { unit: Schemas['Unit'] }): ReactElement {
   const { fmsSyncedAt, timezone } = useFacility();
   const { clock } = useServices();
-  const updatedAt = formatTimestamp(fmsSyncedAt ?? unit.fmsUpdatedAt, timezone, clock.now());
+  const updatedAt = formatTimestamp(fmsSyncedAt, timezone, clock.now());
   return (
     <Card title="From your FMS" accessory={<Text variant="caption">Updated {updatedAt}</Text>}>
       <FactRow

@@ -1,4 +1,7 @@
 //! Notes and photos in the feed. Each is visible to those who receive its owner.
+//!
+//! The long id lists are wrapped in `ARRAY(SELECT …)`: the planner estimates each element of a
+//! plain array, which takes longer than the query.
 
 use sqlx::PgConnection;
 use uuid::Uuid;
@@ -23,25 +26,29 @@ pub async fn list_notes(
                 n.created_at
          FROM notes n
          JOIN users u ON u.id = n.author_id
-         WHERE ((n.facility_id = $1 AND n.version > $2)
-                OR n.walk_id = ANY($3) OR n.task_id = ANY($4) OR n.delinquency_action_id = ANY($5))
-             AND CASE WHEN n.task_id IS NOT NULL THEN $6
-                      WHEN n.delinquency_action_id IS NOT NULL THEN $7
-                      ELSE (SELECT user_id = $8 OR state = 'completed' FROM walks WHERE id = n.walk_id)
+         WHERE ((n.facility_id = $1 AND (n.version, n.id) > ($2, $3))
+                OR ($4 AND (n.version, n.id) > ($5, $6)
+                    AND (n.walk_id = ANY($7)
+                         OR n.task_id = ANY(ARRAY(SELECT UNNEST($8::uuid[])))
+                         OR n.delinquency_action_id = ANY(ARRAY(SELECT UNNEST($9::uuid[]))))))
+             AND CASE WHEN n.task_id IS NOT NULL THEN $10
+                      WHEN n.delinquency_action_id IS NOT NULL THEN $11
+                      ELSE (SELECT user_id = $12 OR state = 'completed' FROM walks WHERE id = n.walk_id)
                  END
-             AND (n.version, n.id) > ($9, $10)
          ORDER BY n.version, n.id
-         LIMIT $11",
+         LIMIT $13",
         selection.access.facility_id,
-        selection.baseline_version,
+        selection.changed_after.version,
+        selection.changed_after.id,
+        selection.includes_initial_rows,
+        selection.initial_after.version,
+        selection.initial_after.id,
         &selection.initial_ids.walks,
         &selection.initial_ids.tasks,
         &selection.initial_ids.actions,
         selection.access.permissions.can_tasks,
         selection.access.permissions.can_delinquency,
         selection.access.user_id,
-        selection.after.version,
-        selection.after.id,
         ROW_LIMIT,
     )
     .fetch_all(connection)
@@ -70,22 +77,25 @@ pub async fn list_photos(
                 p.author_id, u.name AS author_name, p.taken_at, p.deleted_at
          FROM photos p
          JOIN users u ON u.id = p.author_id
-         WHERE ((p.facility_id = $1 AND p.version > $2)
-                OR p.walk_id = ANY($3) OR p.task_id = ANY($4))
-             AND CASE WHEN p.task_id IS NOT NULL THEN $5
-                      ELSE (SELECT user_id = $6 OR state = 'completed' FROM walks WHERE id = p.walk_id)
+         WHERE ((p.facility_id = $1 AND (p.version, p.id) > ($2, $3))
+                OR ($4 AND (p.version, p.id) > ($5, $6)
+                    AND (p.walk_id = ANY($7)
+                         OR p.task_id = ANY(ARRAY(SELECT UNNEST($8::uuid[]))))))
+             AND CASE WHEN p.task_id IS NOT NULL THEN $9
+                      ELSE (SELECT user_id = $10 OR state = 'completed' FROM walks WHERE id = p.walk_id)
                  END
-             AND (p.version, p.id) > ($7, $8)
          ORDER BY p.version, p.id
-         LIMIT $9",
+         LIMIT $11",
         selection.access.facility_id,
-        selection.baseline_version,
+        selection.changed_after.version,
+        selection.changed_after.id,
+        selection.includes_initial_rows,
+        selection.initial_after.version,
+        selection.initial_after.id,
         &selection.initial_ids.walks,
         &selection.initial_ids.tasks,
         selection.access.permissions.can_tasks,
         selection.access.user_id,
-        selection.after.version,
-        selection.after.id,
         ROW_LIMIT,
     )
     .fetch_all(connection)

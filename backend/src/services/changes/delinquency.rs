@@ -19,20 +19,22 @@ pub async fn list_actions(
                   u.name AS author_name, a.created_at
            FROM delinquency_actions a
            JOIN users u ON u.id = a.author_id
-           WHERE ((a.facility_id = $1 AND a.version > $2) OR a.id = ANY($3))
-               AND CASE WHEN a.action_type IN ('overlock', 'removeOverlock') THEN $4::boolean
-                        ELSE $5
+           WHERE ((a.facility_id = $1 AND (a.version, a.id) > ($2, $3))
+                  OR ($4 AND (a.version, a.id) > ($5, $6) AND a.id = ANY($7)))
+               AND CASE WHEN a.action_type IN ('overlock', 'removeOverlock') THEN $8::boolean
+                        ELSE $9
                    END
-               AND (a.version, a.id) > ($6, $7)
            ORDER BY a.version, a.id
-           LIMIT $8"#,
+           LIMIT $10"#,
         selection.access.facility_id,
-        selection.baseline_version,
+        selection.changed_after.version,
+        selection.changed_after.id,
+        selection.includes_initial_rows,
+        selection.initial_after.version,
+        selection.initial_after.id,
         &selection.initial_ids.actions,
         permissions.can_overlock,
         permissions.can_delinquency,
-        selection.after.version,
-        selection.after.id,
         ROW_LIMIT,
     )
     .fetch_all(connection)

@@ -39,15 +39,17 @@ pub async fn list_sends(
         r#"SELECT id, version, walk_id, recipients, state AS "state: ReportSendState", attempts,
                   failed_recipients, failure_reason, created_at, sent_at
            FROM report_sends
-           WHERE ((facility_id = $1 AND version > $2) OR walk_id = ANY($3))
-               AND (version, id) > ($4, $5)
+           WHERE (facility_id = $1 AND (version, id) > ($2, $3))
+               OR ($4 AND (version, id) > ($5, $6) AND walk_id = ANY($7))
            ORDER BY version, id
-           LIMIT $6"#,
+           LIMIT $8"#,
         selection.access.facility_id,
-        selection.baseline_version,
+        selection.changed_after.version,
+        selection.changed_after.id,
+        selection.includes_initial_rows,
+        selection.initial_after.version,
+        selection.initial_after.id,
         &selection.initial_ids.walks,
-        selection.after.version,
-        selection.after.id,
         ROW_LIMIT,
     )
     .fetch_all(connection)

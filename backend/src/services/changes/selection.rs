@@ -12,16 +12,18 @@ use crate::services::access::FacilityAccess;
 const COMPLETED_TASK_PERIOD: TimeDelta = TimeDelta::days(30);
 const DELINQUENCY_ACTION_PERIOD: TimeDelta = TimeDelta::days(90);
 
+/// Each table's query has the form "after `changed_after`, or initial and after `initial_after`".
 pub struct Selection {
     pub access: FacilityAccess,
     pub baseline_version: i64,
-    pub includes_initial_rows: bool,
-    pub initial_ids: InitialIds,
-    /// The page starts after this key.
-    pub after: RowKey,
-    /// The later of `after` and the baseline. PostgreSQL starts an index scan at a row comparison
-    /// even where another condition on `version` is tighter.
+    /// The later of the baseline and the last row sent. One key serves for both because PostgreSQL
+    /// starts an index scan at a row comparison even where a condition on `version` is tighter.
     pub changed_after: RowKey,
+    /// When false, the planner removes the second condition and reads only the version index.
+    pub includes_initial_rows: bool,
+    /// The last row sent.
+    pub initial_after: RowKey,
+    pub initial_ids: InitialIds,
 }
 
 /// The records that are sent with their children whatever their versions.
@@ -40,25 +42,21 @@ impl Selection {
         now: DateTime<Utc>,
     ) -> sqlx::Result<Self> {
         let position = cursor.position.unwrap_or_default();
-        let changed_after = position.max(RowKey {
-            version: cursor.baseline_version,
-            id: Uuid::max(),
-        });
-        let (initial_ids, after) = if cursor.includes_initial_rows {
-            (
-                load_initial_ids(connection, access, cursor.baseline_version, now).await?,
-                position,
-            )
+        let initial_ids = if cursor.includes_initial_rows {
+            load_initial_ids(connection, access, cursor.baseline_version, now).await?
         } else {
-            (InitialIds::default(), changed_after)
+            InitialIds::default()
         };
         Ok(Self {
             access,
             baseline_version: cursor.baseline_version,
+            changed_after: position.max(RowKey {
+                version: cursor.baseline_version,
+                id: Uuid::max(),
+            }),
             includes_initial_rows: cursor.includes_initial_rows,
+            initial_after: position,
             initial_ids,
-            after,
-            changed_after,
         })
     }
 }

@@ -21,15 +21,17 @@ pub async fn list_tasks(
                   (SELECT name FROM users WHERE id = t.created_by) AS created_by_name,
                   (SELECT name FROM users WHERE id = t.completed_by) AS completed_by_name
            FROM tasks t
-           WHERE ((t.facility_id = $1 AND t.version > $2) OR t.id = ANY($3))
-               AND (t.version, t.id) > ($4, $5)
+           WHERE (t.facility_id = $1 AND (t.version, t.id) > ($2, $3))
+               OR ($4 AND (t.version, t.id) > ($5, $6) AND t.id = ANY($7))
            ORDER BY t.version, t.id
-           LIMIT $6"#,
+           LIMIT $8"#,
         selection.access.facility_id,
-        selection.baseline_version,
+        selection.changed_after.version,
+        selection.changed_after.id,
+        selection.includes_initial_rows,
+        selection.initial_after.version,
+        selection.initial_after.id,
         &selection.initial_ids.tasks,
-        selection.after.version,
-        selection.after.id,
         ROW_LIMIT,
     )
     .fetch_all(connection)

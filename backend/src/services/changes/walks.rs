@@ -25,17 +25,19 @@ pub async fn list_walks(
                   w.device_completed_at
            FROM walks w
            JOIN users u ON u.id = w.user_id
-           WHERE ((w.facility_id = $1 AND w.version > $2) OR w.id = ANY($3))
-               AND (w.user_id = $4 OR w.state = 'completed')
-               AND (w.version, w.id) > ($5, $6)
+           WHERE ((w.facility_id = $1 AND (w.version, w.id) > ($2, $3))
+                  OR ($4 AND (w.version, w.id) > ($5, $6) AND w.id = ANY($7)))
+               AND (w.user_id = $8 OR w.state = 'completed')
            ORDER BY w.version, w.id
-           LIMIT $7"#,
+           LIMIT $9"#,
         selection.access.facility_id,
-        selection.baseline_version,
+        selection.changed_after.version,
+        selection.changed_after.id,
+        selection.includes_initial_rows,
+        selection.initial_after.version,
+        selection.initial_after.id,
         &selection.initial_ids.walks,
         selection.access.user_id,
-        selection.after.version,
-        selection.after.id,
         ROW_LIMIT,
     )
     .fetch_all(connection)
@@ -67,16 +69,15 @@ pub async fn list_unit_checks(
     connection: &mut PgConnection,
     selection: &Selection,
 ) -> sqlx::Result<Rows<UnitCheck>> {
-    // With $4 false the planner removes the OR, and reads one page of the version index instead of
-    // sorting every check since the baseline. The walk is a subquery because, with stale
-    // statistics, a join starts from the walks of every facility.
+    // The walk is a subquery because, with stale statistics, a join starts from the walks of every
+    // facility.
     let rows = sqlx::query!(
         r#"SELECT c.id, c.version, c.walk_id, c.unit_id, c.result AS "result: CheckResult",
                   c.issue_reasons AS "issue_reasons: Vec<IssueReason>",
                   c.item_results AS "item_results: Json<BTreeMap<String, ItemResult>>", c.checked_at
            FROM unit_checks c
            WHERE ((c.facility_id = $1 AND (c.version, c.id) > ($2, $3))
-                  OR ($4 AND c.walk_id = ANY($5) AND (c.version, c.id) > ($6, $7)))
+                  OR ($4 AND (c.version, c.id) > ($5, $6) AND c.walk_id = ANY($7)))
                AND (SELECT user_id = $8 OR (state = 'completed' AND c.result = 'issue')
                     FROM walks
                     WHERE id = c.walk_id)
@@ -86,9 +87,9 @@ pub async fn list_unit_checks(
         selection.changed_after.version,
         selection.changed_after.id,
         selection.includes_initial_rows,
+        selection.initial_after.version,
+        selection.initial_after.id,
         &selection.initial_ids.walks,
-        selection.after.version,
-        selection.after.id,
         selection.access.user_id,
         ROW_LIMIT,
     )

@@ -3,6 +3,7 @@
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 
+use super::units::FacilityUnits;
 use crate::error::ApiResult;
 use crate::services::access::FacilityAccess;
 use crate::services::audit::{self, NewAuditEvent};
@@ -13,6 +14,8 @@ use crate::state::AppState;
 pub struct Batch {
     pub transaction: FacilityTransaction,
     pub access: FacilityAccess,
+    /// Empty until the caller sets it.
+    pub facility_units: FacilityUnits,
     /// Server time, read under the facility lock.
     pub now: DateTime<Utc>,
     /// Written in one statement before the commit.
@@ -27,6 +30,7 @@ impl Batch {
         Ok(Self {
             transaction,
             access,
+            facility_units: FacilityUnits::default(),
             now: state.clock.now(),
             audit_events: Vec::new(),
             deleted_storage_paths: Vec::new(),

@@ -1,6 +1,6 @@
 //! `unit.check`, for a list of consecutive items.
 
-use std::collections::HashSet;
+use std::collections::BTreeMap;
 
 use chrono::{DateTime, Utc};
 use sqlx::types::Json;
@@ -8,8 +8,9 @@ use uuid::Uuid;
 
 use super::batch::Batch;
 use super::checklists::normalize_check;
-use super::references::{FacilityUnits, UserWalks};
+use super::references::UserWalks;
 use super::results::{ItemOutcome, Outcomes};
+use super::units::FacilityUnits;
 use crate::error::ApiResult;
 use crate::models::{AuditAction, AuditDetails, UnitCheckUpdate};
 use crate::services::audit::NewAuditEvent;
@@ -31,13 +32,11 @@ pub async fn save_checks(
     let mut walk_ids = collect_column(&items, |item| item.update.walk_id);
     walk_ids.dedup();
     let walks = UserWalks::load(batch, &walk_ids).await?;
-    let unit_ids = collect_column(&items, |item| item.update.unit_id);
-    let units = FacilityUnits::load(batch, &unit_ids).await?;
 
     let mut accepted_items = Vec::with_capacity(items.len());
     for mut item in items {
         let item_id = item.id;
-        let result = validate_check(&mut item.update, &walks, &units);
+        let result = validate_check(&mut item.update, &walks, &batch.facility_units);
         if result.is_ok() {
             batch.audit_events.push(build_audit_event(&item));
             accepted_items.push(item);
@@ -74,26 +73,34 @@ fn build_audit_event(item: &CheckItem) -> NewAuditEvent {
     }
 }
 
-/// Keeps the last item of each (walk, unit): one statement cannot upsert a row twice.
+/// Keeps the last item of each (walk, unit), because one statement cannot upsert a row twice.
 fn select_last_checks(items: &[CheckItem]) -> Vec<&CheckItem> {
-    let mut seen_keys = HashSet::with_capacity(items.len());
-    items
-        .iter()
-        .rev()
-        .filter(|item| seen_keys.insert((item.update.walk_id, item.update.unit_id)))
-        .collect()
+    let mut items_by_key = BTreeMap::new();
+    for item in items {
+        items_by_key.insert((item.update.walk_id, item.update.unit_id), item);
+    }
+    items_by_key.into_values().collect()
 }
 
 async fn upsert_checks(batch: &mut Batch, items: &[&CheckItem]) -> sqlx::Result<()> {
     // PostgreSQL has no arrays of arrays of unequal length, so each row's reasons travel as JSON.
+    // An empty value, which is the usual one, travels as NULL and needs no parsing.
+    let issue_reasons = collect_column(items, |item| {
+        let reasons = &item.update.issue_reasons;
+        (!reasons.is_empty()).then_some(Json(reasons))
+    });
+    let item_results = collect_column(items, |item| {
+        let results = &item.update.item_results;
+        (!results.is_empty()).then_some(Json(results))
+    });
     sqlx::query!(
         "INSERT INTO unit_checks (facility_id, version, walk_id, unit_id, result, issue_reasons,
                                   item_results, checked_at)
          SELECT $1, $2, walk_id, unit_id, result,
-                CASE WHEN issue_reasons = '[]' THEN '{}'
+                CASE WHEN issue_reasons IS NULL THEN '{}'
                      ELSE ARRAY(SELECT jsonb_array_elements_text(issue_reasons))::issue_reason[]
                 END,
-                item_results, checked_at
+                coalesce(item_results, '{}'), checked_at
          FROM UNNEST($3::uuid[], $4::uuid[], $5::check_result[], $6::jsonb[], $7::jsonb[],
                      $8::timestamptz[])
              AS item (walk_id, unit_id, result, issue_reasons, item_results, checked_at)
@@ -106,8 +113,8 @@ async fn upsert_checks(batch: &mut Batch, items: &[&CheckItem]) -> sqlx::Result<
         collect_column(items, |item| item.update.walk_id) as _,
         collect_column(items, |item| item.update.unit_id) as _,
         collect_column(items, |item| item.update.result) as _,
-        collect_column(items, |item| Json(&item.update.issue_reasons)) as _,
-        collect_column(items, |item| Json(&item.update.item_results)) as _,
+        issue_reasons as _,
+        item_results as _,
         collect_column(items, |item| item.device_at) as _,
     )
     .execute(batch.connection())

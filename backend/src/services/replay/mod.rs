@@ -14,10 +14,13 @@ mod references;
 mod report_settings;
 mod results;
 mod tasks;
+mod units;
 mod walk_completion;
 mod walk_resumption;
 mod walk_start;
 
+use sqlx::pool::PoolConnection;
+use sqlx::{PgConnection, Postgres};
 use uuid::Uuid;
 
 pub use checklists::{get_checklist_templates, validate_checklist};
@@ -32,6 +35,7 @@ use batch::Batch;
 use checks::CheckItem;
 use parsing::ParsedItem;
 use results::{ItemOutcome, Outcomes};
+use units::FacilityUnits;
 
 pub async fn replay_items(
     state: &AppState,
@@ -39,20 +43,27 @@ pub async fn replay_items(
     request: ReplayRequest,
 ) -> ApiResult<ReplayResponse> {
     let items = parsing::parse_items(request.items)?;
-    match access::find_facility_access(&state.pool, user, request.facility_id).await? {
-        Some(access) => apply_batch(state, access, items).await,
-        None => reject_batch(state, user.id, request.facility_id, &items).await,
+    let mut connection = state.pool.acquire().await?;
+    match access::find_facility_access(&mut *connection, user, request.facility_id).await? {
+        Some(access) => apply_batch(state, connection, access, items).await,
+        None => reject_batch(&mut connection, user.id, request.facility_id, &items).await,
     }
 }
 
 async fn apply_batch(
     state: &AppState,
+    lookup_connection: PoolConnection<Postgres>,
     access: FacilityAccess,
     items: Vec<ParsedItem>,
 ) -> ApiResult<ReplayResponse> {
     let item_ids: Vec<Uuid> = items.iter().map(|item| item.id).collect();
-    let mut batch = Batch::begin(state, access).await?;
-    let stored = results::load_outcomes(batch.connection(), access.user_id, &item_ids).await?;
+    // `try_join!` could cancel `BEGIN`, which would leave its connection in a transaction.
+    let (batch_result, units_result) = tokio::join!(
+        begin_batch(state, access, &item_ids),
+        FacilityUnits::load(lookup_connection, access.facility_id, &items),
+    );
+    let (mut batch, stored) = batch_result?;
+    batch.facility_units = units_result?;
 
     let mut outcomes = Outcomes::with_capacity(items.len());
     let mut valid_items = Vec::with_capacity(items.len());
@@ -71,6 +82,17 @@ async fn apply_batch(
         facility_version: batch.commit(state).await?,
         results: results::build_results(&item_ids, stored, outcomes),
     })
+}
+
+/// Also returns the stored outcomes among `item_ids`, which are read under the facility lock.
+async fn begin_batch(
+    state: &AppState,
+    access: FacilityAccess,
+    item_ids: &[Uuid],
+) -> ApiResult<(Batch, Outcomes)> {
+    let mut batch = Batch::begin(state, access).await?;
+    let stored = results::load_outcomes(batch.connection(), access.user_id, item_ids).await?;
+    Ok((batch, stored))
 }
 
 async fn apply_items(
@@ -125,7 +147,7 @@ async fn apply_items(
 
 /// Answers for a facility that is not the user's. Items applied earlier are still duplicates.
 async fn reject_batch(
-    state: &AppState,
+    connection: &mut PgConnection,
     user_id: Uuid,
     facility_id: Uuid,
     items: &[ParsedItem],
@@ -135,15 +157,14 @@ async fn reject_batch(
         ErrorCode::FacilityNotAssigned,
         format!("facility {facility_id} is not assigned to this user"),
     )))?;
-    let mut connection = state.pool.acquire().await?;
-    let stored = results::load_outcomes(&mut connection, user_id, &item_ids).await?;
+    let stored = results::load_outcomes(connection, user_id, &item_ids).await?;
     let outcomes: Outcomes = item_ids
         .iter()
         .filter(|id| !stored.contains_key(id))
         .map(|&id| (id, rejection.clone()))
         .collect();
     // No facility lock is held: the primary key fails a concurrent repeat, which is then retried.
-    results::insert_outcomes(&mut connection, user_id, &outcomes).await?;
+    results::insert_outcomes(connection, user_id, &outcomes).await?;
     Ok(ReplayResponse {
         facility_version: 0,
         results: results::build_results(&item_ids, stored, outcomes),

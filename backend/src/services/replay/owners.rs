@@ -4,7 +4,7 @@ use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
 use super::batch::Batch;
-use super::references::{self, FacilityUnits, UserWalks};
+use super::references::{self, UserWalks};
 use crate::error::{ApiError, ApiResult};
 use crate::models::{AuditAction, AuditDetails, ErrorCode, Owner, Permission};
 use crate::services::audit::NewAuditEvent;
@@ -17,9 +17,7 @@ pub async fn authorize_addition(batch: &mut Batch, owner: Owner) -> ApiResult<()
             UserWalks::load(batch, &[walk_id])
                 .await?
                 .require_open_walk(walk_id)?;
-            FacilityUnits::load(batch, &[unit_id])
-                .await?
-                .require_unit(unit_id)
+            batch.facility_units.require_unit(unit_id)
         }
         Owner::Task { task_id } => references::require_task(batch, task_id).await.map(drop),
         Owner::Delinquency { .. } => Err(ApiError::new(

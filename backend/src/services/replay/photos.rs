@@ -1,10 +1,11 @@
 //! `photo.add` and `photo.delete`. The bytes arrive separately, through `services::photos`.
 
+use anyhow::anyhow;
 use chrono::{DateTime, Utc};
 
 use super::batch::Batch;
 use super::owners;
-use super::references::{require_same_record, require_task};
+use super::references::{UserWalks, require_same_record, require_task};
 use crate::error::{ApiError, ApiResult};
 use crate::models::{AuditAction, ErrorCode, Owner, PhotoAdd, PhotoDelete, TaskState};
 
@@ -121,16 +122,22 @@ pub async fn delete_photo(
     owners::record_event(batch, owner, AuditAction::PhotoDeleted, photo_id, device_at).await
 }
 
-/// A deletion needs what an addition does, and a task must also be open.
+/// `owner` is the stored one. Its walk must be the user's and open, or its task open.
 async fn authorize_deletion(batch: &mut Batch, owner: Owner) -> ApiResult<()> {
-    let Owner::Task { task_id } = owner else {
-        return owners::authorize_addition(batch, owner).await;
-    };
-    match require_task(batch, task_id).await? {
-        TaskState::Open => Ok(()),
-        TaskState::Complete => Err(ApiError::new(
-            ErrorCode::TaskCompleted,
-            format!("task {task_id} is complete"),
-        )),
+    match owner {
+        Owner::UnitCheck { walk_id, .. } => UserWalks::load(batch, &[walk_id])
+            .await?
+            .require_open_walk(walk_id)
+            .map(drop),
+        Owner::Task { task_id } => match require_task(batch, task_id).await? {
+            TaskState::Open => Ok(()),
+            TaskState::Complete => Err(ApiError::new(
+                ErrorCode::TaskCompleted,
+                format!("task {task_id} is complete"),
+            )),
+        },
+        Owner::Delinquency { action_id } => {
+            Err(anyhow!("a photo is owned by delinquency action {action_id}").into())
+        }
     }
 }

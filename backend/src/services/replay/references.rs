@@ -1,7 +1,7 @@
 //! Resolves the ids in a payload within the batch's facility. A record of another facility, or a
 //! walk of another user, is reported as not found.
 
-use std::collections::{HashMap, HashSet};
+use std::collections::HashMap;
 
 use sqlx::types::Json;
 use uuid::Uuid;
@@ -54,39 +54,6 @@ impl UserWalks {
         Err(ApiError::new(
             ErrorCode::WalkCompleted,
             format!("walk {walk_id} is completed"),
-        ))
-    }
-}
-
-/// Those of the requested units that belong to the batch's facility, deleted ones included.
-pub struct FacilityUnits(HashSet<Uuid>);
-
-impl FacilityUnits {
-    pub async fn load(batch: &mut Batch, unit_ids: &[Uuid]) -> sqlx::Result<Self> {
-        // One index lookup per id: a generic plan for `= ANY` compares every unit with every id.
-        let ids = sqlx::query_scalar!(
-            "SELECT stored.id
-             FROM UNNEST($1::uuid[]) AS requested (id),
-                  LATERAL (SELECT id, facility_id
-                           FROM units
-                           WHERE id = requested.id
-                           LIMIT 1) AS stored
-             WHERE stored.facility_id = $2",
-            unit_ids,
-            batch.access.facility_id,
-        )
-        .fetch_all(batch.connection())
-        .await?;
-        Ok(Self(ids.into_iter().collect()))
-    }
-
-    pub fn require_unit(&self, unit_id: Uuid) -> ApiResult<()> {
-        if self.0.contains(&unit_id) {
-            return Ok(());
-        }
-        Err(ApiError::new(
-            ErrorCode::UnitNotFound,
-            format!("this facility has no unit {unit_id}"),
         ))
     }
 }

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::batch::Batch;
 use super::owners;
-use super::references::{FacilityUnits, UserWalks, require_same_record, require_task};
+use super::references::{UserWalks, require_same_record, require_task};
 use crate::error::{ApiError, ApiResult};
 use crate::models::{
     AuditAction, AuditDetails, ErrorCode, Owner, Permission, TaskComplete, TaskCreate, TaskState,
@@ -27,9 +27,7 @@ pub async fn create_task(
         validate_due_date(due_date, device_at, batch.access.timezone)?;
     }
     if let Some(unit_id) = task.unit_id {
-        FacilityUnits::load(batch, &[unit_id])
-            .await?
-            .require_unit(unit_id)?;
+        batch.facility_units.require_unit(unit_id)?;
     }
     let walk_id = resolve_walk_id(batch, task.walk_id).await?;
     let insertion = sqlx::query!(
