@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { Screen, TwoPane } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
 import { useServices } from '@/context/ServicesContext';
 import { useUserData } from '@/context/UserDataContext';
-import { useOpenWalk, useWalkChecks } from '@/data';
+import { useOpenWalk } from '@/data';
 import { FallbackScreen } from '@/features/units/FallbackScreen';
 import { IncompleteDownloadBanner } from '@/features/units/IncompleteDownloadBanner';
 import { type FacilityUnits, useFacilityUnits } from '@/features/units/useFacilityUnits';
@@ -19,6 +19,7 @@ import { RunnerList } from './runner/RunnerList';
 import { RunnerSheet } from './runner/RunnerSheet';
 import { useSavedAnchor } from './runner/savedAnchor';
 import { type RunnerOptions, useRunnerController } from './runner/useRunnerController';
+import { useWereChecksLoaded } from './useWereChecksLoaded';
 import { countUnitsInScope } from './walkScope';
 
 export function WalkRunnerScreen({ route }: RootScreenProps<'WalkRunner'>): ReactElement {
@@ -27,11 +28,7 @@ export function WalkRunnerScreen({ route }: RootScreenProps<'WalkRunner'>): Reac
   const walk = useOpenWalk(facility.id).data;
   const facilityUnits = useFacilityUnits();
   const savedAnchor = useSavedAnchor(facility.id);
-
-  // The checks load again if the server replaces the walk's id, which must not reset the runner.
-  const areChecksLoaded = useWalkChecks(walk?.id, () => true).data;
-  const [wereChecksLoaded, setWereChecksLoaded] = useState(false);
-  if (areChecksLoaded && !wereChecksLoaded) setWereChecksLoaded(true);
+  const wereChecksLoaded = useWereChecksLoaded(walk?.id);
 
   useEffect(() => void sync.refresh(), [sync]);
 

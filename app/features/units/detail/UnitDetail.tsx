@@ -4,6 +4,7 @@ import { EmptyState } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
 import { useOpenWalk } from '@/data';
 import { useFocusedWalkChecks } from '@/features/walks/useFocusedWalkChecks';
+import { useWereChecksLoaded } from '@/features/walks/useWereChecksLoaded';
 import { getUnitResult, isGroupInScope } from '@/features/walks/walkScope';
 import { WalkUnitEditor } from '@/features/walks/WalkUnitEditor';
 
@@ -31,8 +32,9 @@ export function UnitDetail({
   const units = useFacilityUnits()?.units;
   const walk = useOpenWalk(facility.id).data;
   const checks = useFocusedWalkChecks(walk?.id ?? facility.lastWalk?.id);
+  const wereChecksLoaded = useWereChecksLoaded(walk?.id);
 
-  if (!units || walk === undefined || (walk && !checks)) {
+  if (!units || walk === undefined || (walk && !wereChecksLoaded)) {
     return <FallbackScreen title="Unit" hasBackButton={hasBackButton} />;
   }
   const unit = units.find(({ id }) => id === unitId);
