@@ -50,6 +50,14 @@ describe('Issue', () => {
     expect(await screen.findByDisplayValue('Door or latch')).toBeOnTheScreen();
   });
 
+  it('counts the task that was created from it', async () => {
+    await reportIssue();
+    await pressControl('Leak');
+    await pressControl('Task');
+    await pressControl('Create task');
+    expect(await screen.findByLabelText('Task · 1')).toBeOnTheScreen();
+  });
+
   it('reopens its sheet after the note editor', async () => {
     await reportIssue();
     await pressControl('Note');

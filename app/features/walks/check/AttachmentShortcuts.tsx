@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
-import { useUnitAttachmentCounts } from '@/data';
+import { useTasks, useUnitAttachmentCounts } from '@/data';
 import { useNoteDraft } from '@/features/notes/noteDrafts';
 import { cleanText } from '@/utils/text';
 
@@ -21,6 +21,10 @@ export function AttachmentShortcuts({ walk, unit, check }: CheckProps): ReactEle
   const navigation = useNavigation();
   const { canTasks } = useFacility().permissions;
   const { photoCount, noteCount } = useUnitAttachmentCounts(walk.id, unit.id);
+  const tasks = useTasks(walk.facilityId).data ?? [];
+  const taskCount = tasks.filter(
+    (task) => task.walkId === walk.id && task.unitId === unit.id,
+  ).length;
   const ownerProps = getOwnerProps(walk, unit);
   const hasNoteDraft = cleanText(useNoteDraft(ownerProps.owner)?.text ?? '') !== '';
   const taskParams = { unitId: unit.id, ...getTaskPrefill(unit, check, walk.checklistItems) };
@@ -42,7 +46,7 @@ export function AttachmentShortcuts({ walk, unit, check }: CheckProps): ReactEle
         <Button
           {...buttonProps}
           icon="checkbox-outline"
-          label="Task"
+          label={appendCount('Task', taskCount)}
           onPress={() => navigation.navigate('TaskForm', taskParams)}
         />
       )}
