@@ -4,11 +4,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { shadows } from '@/theme';
+import { type ColorName, shadows, useColors } from '@/theme';
 
 import { announceMessage } from './announcements';
-import { Banner, type BannerProps } from './Banner';
 import { ContentColumn } from './ContentColumn';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 // A toast sits below the header, whose buttons stay reachable.
 const HEADER_HEIGHT = 68;
@@ -20,27 +21,44 @@ export function showToast(message: string, type: keyof typeof visibilityMs = 'su
   announceMessage(message);
 }
 
-function ToastBanner(props: BannerProps): ReactElement {
+interface ToastAppearance {
+  backgroundColor: ColorName;
+  icon: IconName;
+}
+
+/** Solid and only as wide as its text, so that it does not blend into a tinted banner below it. */
+function ToastContent({
+  backgroundColor,
+  icon,
+  message,
+}: ToastAppearance & { message: string }): ReactElement {
+  const colors = useColors();
   return (
     <ContentColumn>
-      <View className="rounded-field" style={shadows.raised}>
-        <Banner {...props} />
+      <View
+        className="max-w-full flex-row items-center gap-2 self-center rounded-dialog px-4 py-2.5"
+        style={[shadows.raised, { backgroundColor: colors[backgroundColor] }]}
+      >
+        <Icon name={icon} color="on-solid" />
+        <Text variant="label" color="on-solid" className="shrink">
+          {message}
+        </Text>
       </View>
     </ContentColumn>
   );
 }
 
-function createRenderer(appearance: Pick<BannerProps, 'tone' | 'icon'>): ToastConfig[string] {
+function createRenderer(appearance: ToastAppearance): ToastConfig[string] {
   // The library keeps a hidden toast mounted, where a screen reader would still find it.
   return function renderToast({ text1 = '', isVisible }) {
-    return isVisible && <ToastBanner {...appearance} message={text1} />;
+    return isVisible && <ToastContent {...appearance} message={text1} />;
   };
 }
 
 const toastConfig: ToastConfig = {
-  success: createRenderer({ tone: 'emerald', icon: 'checkmark-circle-outline' }),
-  info: createRenderer({ tone: 'blue', icon: 'information-circle-outline' }),
-  error: createRenderer({ tone: 'red', icon: 'alert-circle-outline' }),
+  success: createRenderer({ backgroundColor: 'success', icon: 'checkmark-circle-outline' }),
+  info: createRenderer({ backgroundColor: 'primary', icon: 'information-circle-outline' }),
+  error: createRenderer({ backgroundColor: 'danger', icon: 'alert-circle-outline' }),
 };
 
 export function ToastHost(): ReactElement {

@@ -44,6 +44,21 @@ export async function openUnit(unitNumber: string): Promise<void> {
   await screen.findByText(`Unit ${unitNumber}`);
 }
 
+/** Starts on Unit detail. */
+export async function addNote(text: string): Promise<void> {
+  await pressControl('Add note');
+  fireEvent.changeText(await screen.findByLabelText('Note'), text);
+  await pressControl('Save note');
+  await screen.findByText(text);
+}
+
+/** Starts in the runner. */
+export async function finishWalk(): Promise<void> {
+  await pressControl('Finish walk');
+  await pressControl('Complete walk');
+  await pressControl('Complete');
+}
+
 export async function searchUnits(query: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Search units'), query);
 }

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { registerCleanup } from '@tests/support/cleanup';
 import { renderStackApp, type StackApp } from '@tests/support/renderStackApp';
 import { type Stack, startStack } from '@tests/support/stack';
-import { findCurrentUnit, pressControl, startFullWalk } from '@tests/support/walkSteps';
+import { findCurrentUnit, finishWalk, pressControl, startFullWalk } from '@tests/support/walkSteps';
 
 describe('a walk completed offline', () => {
   let stack: Stack;
@@ -15,9 +15,7 @@ describe('a walk completed offline', () => {
     await pressControl('Issue');
     await pressControl('Next: 102');
     await findCurrentUnit('102');
-    await pressControl('Finish walk');
-    await pressControl('Complete walk');
-    await pressControl('Complete');
+    await finishWalk();
     await screen.findByText('Walkthrough report');
   }
 
@@ -52,6 +50,17 @@ describe('a walk completed offline', () => {
         /1 of 612.*1 issue.*Pending/,
       );
     });
+  });
+
+  it('gives the unsent walk as the reason for its disabled actions after a rejection', async () => {
+    stack = await startStack();
+    registerCleanup(stack.stop);
+    await completeWalkWithOneIssue();
+    await stack.query("UPDATE users SET facility_codes = '{harbor-road}'");
+
+    app.setOffline(false);
+
+    expect(await screen.findByText('Available once the walk is sent')).toBeOnTheScreen();
   });
 
   it('can be downloaded after reconnecting', async () => {

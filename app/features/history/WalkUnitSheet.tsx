@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { Badge, type Fact, FactRow, SectionTitle, Sheet, Text } from '@/components';
+import { Badge, type Fact, FactRow, Sheet, Text } from '@/components';
 import { useFacility } from '@/context/FacilityContext';
 import { PhotoStrip } from '@/features/photos/PhotoStrip';
 import {
@@ -58,19 +58,19 @@ export function WalkUnitSheet({
       </View>
       <FactRow facts={facts} />
 
-      {walk.checklistItems.length > 0 && <SectionTitle title="Checklist" />}
+      {walk.checklistItems.length > 0 && <SheetHeading title="Checklist" />}
       {walk.checklistItems.map((item) => (
         <ChecklistResult key={item.id} label={item.label} result={unit.itemResults[item.id]} />
       ))}
 
       {unit.photos.length > 0 && (
         <>
-          <SectionTitle title="Photos" />
+          <SheetHeading title="Photos" />
           <PhotoStrip photos={unit.photos} ownerLabel={title} />
         </>
       )}
 
-      {unit.notes.length > 0 && <SectionTitle title="Notes" />}
+      {unit.notes.length > 0 && <SheetHeading title="Notes" />}
       {unit.notes.map((note) => (
         <View key={note.id} accessible>
           <Text>{note.text}</Text>
@@ -81,6 +81,14 @@ export function WalkUnitSheet({
         <Text variant="secondary">No photos or notes were added.</Text>
       )}
     </Sheet>
+  );
+}
+
+function SheetHeading({ title }: { title: string }): ReactElement {
+  return (
+    <Text variant="label" role="heading" className="-mb-1 pt-1">
+      {title}
+    </Text>
   );
 }
 

@@ -65,7 +65,11 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>): ReactElement
           </View>
         }
       />
-      <ReportActions walkId={report.walk.id} isSynced={isSynced} recipients={recipients} />
+      <ReportActions
+        walkId={report.walk.id}
+        syncState={syncState ?? 'pending'}
+        recipients={recipients}
+      />
       <WalkUnitSheet
         completedWalk={report}
         unitId={selectedUnitId}

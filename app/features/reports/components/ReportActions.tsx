@@ -5,23 +5,30 @@ import { getErrorMessage } from '@/api/errorMessages';
 import { Button, ButtonRow, FooterBar, showToast } from '@/components';
 import { useServices } from '@/context/ServicesContext';
 import { useUserData } from '@/context/UserDataContext';
+import type { SyncState } from '@/data';
 import { UnavailableHint } from '@/features/syncStatus/UnavailableHint';
 import { useUnavailableReason } from '@/features/syncStatus/useUnavailableReason';
 
 import { useEmailReport } from '../useEmailReport';
 import { EmailReportSheet } from './EmailReportSheet';
 
+const UNSYNCED_REASONS: Record<SyncState, string | null> = {
+  synced: null,
+  pending: 'Needs connection',
+  failed: 'Available once the walk is sent',
+};
+
 interface ReportActionsProps {
   walkId: string;
-  isSynced: boolean;
+  syncState: SyncState;
   /** The saved recipients. Where there are none, "Email now" asks for some. */
   recipients: string[];
 }
 
-export function ReportActions({ walkId, isSynced, recipients }: ReportActionsProps): ReactElement {
+export function ReportActions({ walkId, syncState, recipients }: ReportActionsProps): ReactElement {
   const { api } = useUserData();
   const { pdf } = useServices();
-  const unavailableReason = useUnavailableReason() ?? (isSynced ? null : 'Needs connection');
+  const unavailableReason = useUnavailableReason() ?? UNSYNCED_REASONS[syncState];
   const isDisabled = unavailableReason !== null;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
