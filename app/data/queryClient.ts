@@ -10,7 +10,8 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       // SQLite needs no network, and its data goes stale only through `applyDataChange`.
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A pending mutation whose screen has closed is polled at the interval of `gcTime`.
+      mutations: { networkMode: 'always', gcTime: 250 },
     },
   });
   // A cached error would be thrown again, without a new read, when the error boundary retries.

@@ -17,7 +17,7 @@ const tabIcons = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
-      <ContentColumn accessibilityRole={TAB_LIST_ROLE} className="flex-row">
+      <ContentColumn accessibilityRole={TAB_LIST_ROLE} collapsable={false} className="flex-row">
         {state.routes.map((route, index) => (
           <Tab
             key={route.key}

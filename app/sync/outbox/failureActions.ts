@@ -28,9 +28,9 @@ export async function requeueEntries(
   const retries = entries.map(({ id }) => ({ id, newId: context.services.crypto.createUuid() }));
   await sql.runAsync(
     `UPDATE outbox
-       SET id = retry.value ->> 'newId', state = 'pending', error_code = NULL, last_error = NULL
-       FROM json_each(?) AS retry
-       WHERE outbox.id = retry.value ->> 'id'`,
+     SET id = retry.value ->> 'newId', state = 'pending', error_code = NULL, last_error = NULL
+     FROM json_each(?) AS retry
+     WHERE outbox.id = retry.value ->> 'id'`,
     [JSON.stringify(retries)],
   );
 }
