@@ -5,6 +5,7 @@ import {
   Text,
   TextInput,
   useWindowDimensions,
+  type LayoutChangeEvent,
   type TextProps,
 } from 'react-native';
 
@@ -20,6 +21,14 @@ function applyStoredFontScale(): void {
   Dimensions.get('window').fontScale = Number(localStorage.getItem(FONT_SCALE_KEY) ?? 1);
 }
 
+/** react-native-web ignores `adjustsFontSizeToFit`. */
+function shrinkTextToFit({ nativeEvent }: LayoutChangeEvent): void {
+  const { target } = nativeEvent as unknown as { target: HTMLElement };
+  const fontSize = parseFloat(getComputedStyle(target).fontSize);
+  if (target.scrollWidth > target.clientWidth)
+    target.style.fontSize = `${Math.floor((fontSize * target.clientWidth) / target.scrollWidth)}px`;
+}
+
 function addFontScaling(component: ForwardRefComponent): void {
   const { render } = component;
   component.render = function ScaledText(props, ref) {
@@ -33,7 +42,8 @@ function addFontScaling(component: ForwardRefComponent): void {
       fontSize: fontSize * scale,
       lineHeight: lineHeight * scale,
     };
-    return render({ ...props, style: [style, scaledStyle] }, ref);
+    const onLayout = props.adjustsFontSizeToFit ? shrinkTextToFit : props.onLayout;
+    return render({ ...props, onLayout, style: [style, scaledStyle] }, ref);
   };
 }
 

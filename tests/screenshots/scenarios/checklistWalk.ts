@@ -37,5 +37,9 @@ export const scenario: Scenario = {
     await app.pressControl('All pass');
     await app.waitForText('11 of 11');
     await app.captureScreen('walk-runner-all-checked');
+    await app.pressControl('Finish walk');
+    await app.captureScreen('walk-summary-all-checked');
+    await app.pressControl('Complete walk');
+    await app.captureScreen('walk-summary-all-checked-confirm');
   },
 };

@@ -32,6 +32,11 @@ async function captureHomeStates(app: AppDriver): Promise<void> {
   await app.pressControl(new RegExp(`^${LONG_NAME}`));
   await app.waitForText('Connect once to download');
   await app.captureScreen('home-not-downloaded');
+  for (const tabName of ['Units', 'Tasks', 'History', 'Settings']) {
+    await app.pressControl(tabName);
+    await app.captureScreen(`${tabName.toLowerCase()}-not-downloaded`);
+  }
+  await app.pressControl('Home');
 
   await app.setOffline(false);
   await app.waitForText('FMS data is');

@@ -25,12 +25,30 @@ async function captureSlowFms(app: AppDriver) {
   await app.captureScreen('overlocks-confirmed');
 }
 
-async function captureOffline(app: AppDriver) {
+async function captureServerError(app: AppDriver) {
+  const outage = { status: 503, json: { error: { code: 'unavailable', message: 'simulated' } } };
+  await app.page.route('**/overlock', (route) => route.fulfill(outage));
   await app.pressControl(/Hide$/);
+  await app.pressControl('Overlock unit 104');
+  await app.pressControl('Overlock');
+  await app.findControl('Overlock').click({ trial: true });
+  await app.captureScreen('overlocks-confirm-failed');
+  await app.pressControl('Cancel');
+}
+
+async function captureOffline(app: AppDriver) {
   await app.setOffline(true);
   await app.waitForText('Needs connection');
   await app.captureScreen('overlocks-offline');
+}
+
+async function captureStaleData(app: AppDriver) {
+  await app.stack.query(
+    "UPDATE facilities SET fms_synced_at = now() - interval '3 hours' WHERE code = 'cedar-park'",
+  );
   await app.setOffline(false);
+  await app.waitForText('FMS data is');
+  await app.captureScreen('overlocks-stale-fms');
 }
 
 async function captureEmptyList(app: AppDriver) {
@@ -45,6 +63,7 @@ async function captureEmptyList(app: AppDriver) {
 export const scenario: Scenario = {
   devices: ['phone', 'tablet'],
   hasSampleWalks: false,
+  expectedStatuses: [503],
   stackOptions: { pollIntervalSeconds: 3600 },
   async run(app) {
     await app.openFacility('manager', 'Cedar Park');
@@ -53,7 +72,9 @@ export const scenario: Scenario = {
     if (app.isTablet) return;
     await captureRejection(app);
     await captureSlowFms(app);
+    await captureServerError(app);
     await captureOffline(app);
+    await captureStaleData(app);
     await captureEmptyList(app);
   },
 };

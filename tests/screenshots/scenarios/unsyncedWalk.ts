@@ -1,4 +1,5 @@
 import type { AppDriver } from '../AppDriver';
+import { rejectEveryItem } from '../rejectEveryItem';
 import type { Scenario } from '../runScenario';
 
 async function completeWalk(app: AppDriver): Promise<void> {
@@ -35,5 +36,12 @@ export const scenario: Scenario = {
     await app.captureScreen('completed-walk-no-issues');
     await app.pressControl('Audit trail');
     await app.captureScreen('completed-walk-unsynced-audit');
+
+    await rejectEveryItem(app, 'facility_not_assigned');
+    await app.setOffline(false);
+    await app.waitForText("This walk wasn't sent.");
+    await app.captureScreen('completed-walk-rejected');
+    await app.pressControl('Report');
+    await app.captureScreen('report-rejected');
   },
 };

@@ -1,20 +1,11 @@
 import { subDays } from 'date-fns';
 
 import { buildWalkComplete, buildWalkStart } from '../../support/operations';
-import type { AppDriver } from '../AppDriver';
 import { replayFromOtherDevice } from '../otherDevice';
+import { rejectEveryItem } from '../rejectEveryItem';
 import type { Scenario } from '../runScenario';
 
 const USER = { login: 'limited', facilityCode: 'harbor-road' };
-
-async function rejectEveryItem({ page }: AppDriver): Promise<void> {
-  const error = { code: 'unit_not_found', message: 'simulated' };
-  await page.route('**/outbox/replay', (route) => {
-    const items: { id: string }[] = route.request().postDataJSON().items;
-    const results = items.map(({ id }) => ({ id, status: 'rejected', error }));
-    return route.fulfill({ json: { facilityVersion: 0, results } });
-  });
-}
 
 export const scenario: Scenario = {
   hasSampleWalks: false,
@@ -28,7 +19,7 @@ export const scenario: Scenario = {
     await app.waitForText('Finish it and start a new walk');
     await app.captureScreen('home-walk-from-earlier-day');
 
-    await rejectEveryItem(app);
+    await rejectEveryItem(app, 'unit_not_found');
     await app.pressControl('Resume walk');
     await app.pressControl('OK');
     await app.findControl(/^Unit .*Not sent/).waitFor();
