@@ -1,20 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderStackApp, type StackApp } from '@tests/support/renderStackApp';
 import { type Stack, startStack } from '@tests/support/stack';
-import { openUnit, pressControl, startFullWalk } from '@tests/support/walkSteps';
+import { addNote, openUnit, startFullWalk } from '@tests/support/walkSteps';
 
 const NOTE_TEXT = 'Latch is bent and will not slide.';
 
 describe('a note added to unit 104 in airplane mode', () => {
   let stack: Stack;
   let app: StackApp;
-
-  async function addNote() {
-    await pressControl('Add note');
-    fireEvent.changeText(await screen.findByLabelText('Note'), NOTE_TEXT);
-    await pressControl('Save note');
-    await screen.findByText(NOTE_TEXT);
-  }
 
   async function reconnectDevice() {
     app.setOffline(false);
@@ -27,7 +20,7 @@ describe('a note added to unit 104 in airplane mode', () => {
     await startFullWalk();
     app.setOffline(true);
     await openUnit('104');
-    await addNote();
+    await addNote(NOTE_TEXT);
   });
   afterEach(() => stack.stop());
 

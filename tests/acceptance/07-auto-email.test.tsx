@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderStackApp } from '@tests/support/renderStackApp';
 import { type Stack, startStack } from '@tests/support/stack';
-import { findCurrentUnit, pressControl, startFullWalk } from '@tests/support/walkSteps';
+import { findCurrentUnit, finishWalk, pressControl, startFullWalk } from '@tests/support/walkSteps';
 
 const RECIPIENT = 'owner@example.com';
 
@@ -21,9 +21,7 @@ describe('a walk completed while automatic email is on with one recipient', () =
     await startFullWalk();
     await pressControl('OK');
     await findCurrentUnit('102');
-    await pressControl('Finish walk');
-    await pressControl('Complete walk');
-    await pressControl('Complete');
+    await finishWalk();
     await screen.findByText(/^Sent to 1 recipient at /);
   }
 

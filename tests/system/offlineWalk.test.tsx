@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderStackApp } from '@tests/support/renderStackApp';
 import { buildFacility, type Stack, startStack } from '@tests/support/stack';
-import { pressControl, resumeWalk, startFullWalk } from '@tests/support/walkSteps';
+import { finishWalk, resumeWalk, startFullWalk } from '@tests/support/walkSteps';
 
 const UNIT_COUNT = 600;
 const TAPS_PER_RENDER = 10;
@@ -18,9 +18,7 @@ async function checkEveryUnit() {
 
 async function completeWalk() {
   await resumeWalk();
-  await pressControl('Finish walk');
-  await pressControl('Complete walk');
-  await pressControl('Complete');
+  await finishWalk();
   await screen.findByText('Report');
 }
 

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { MountedApp } from '@tests/support/mountApp';
 import type { Stack } from '@tests/support/stack';
-import { openUnit, pressControl, startFullWalk } from '@tests/support/walkSteps';
+import { addNote, openUnit, startFullWalk } from '@tests/support/walkSteps';
 
 export const NOTE_TEXT = 'Hasp is loose.';
 
@@ -11,10 +11,7 @@ export async function queueNote(app: MountedApp): Promise<void> {
   app.setOffline(true);
   await startFullWalk();
   await openUnit('1');
-  await pressControl('Add note');
-  fireEvent.changeText(await screen.findByLabelText('Note'), NOTE_TEXT);
-  await pressControl('Save note');
-  await screen.findByText(NOTE_TEXT);
+  await addNote(NOTE_TEXT);
 }
 
 export async function reconnectAfterExpiry(app: MountedApp, stack: Stack): Promise<void> {
