@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getAppliedOperations, renderTaskDetail } from '@tests/support/taskSteps';
 import { pressControl } from '@tests/support/walkSteps';
 import { Modal } from 'react-native';
+import { Gallery } from 'react-native-zoom-toolkit';
 
 import { showToast } from '@/components';
 
@@ -16,6 +17,19 @@ it('steps from the pressed photo to the next', async () => {
   await pressControl('Photo 2');
   await pressControl('Next photo');
   expect(screen.getByText('Photo 3 of 3')).toBeOnTheScreen();
+});
+
+it('does not render the gallery again, which would reset its zoom, when a photo syncs', async () => {
+  const app = await renderTaskDetail();
+  app.setOffline(true);
+  await pressControl('Choose from library');
+  await pressControl('Photo 1, pending');
+  const { props } = screen.UNSAFE_getByType(Gallery);
+
+  app.setOffline(false);
+  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+
+  expect(screen.UNSAFE_getByType(Gallery).props.renderItem).toBe(props.renderItem);
 });
 
 it('shows a toast in its own layer', async () => {

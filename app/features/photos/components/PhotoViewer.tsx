@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 import {
   ContentColumn,
@@ -18,7 +18,7 @@ import {
 import type { DisplayPhoto } from '../types';
 import { DeletePhotoButton } from './DeletePhotoButton';
 import { PhotoCaption } from './PhotoCaption';
-import { PhotoPage } from './PhotoPage';
+import { PhotoGallery } from './PhotoGallery';
 
 interface PhotoViewerProps {
   photos: DisplayPhoto[];
@@ -39,7 +39,6 @@ export function PhotoViewer({
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const galleryRef = useRef<GalleryRefType>(null);
-  const [bounds, setBounds] = useState({ width: 0, height: 0 });
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const index = Math.min(selectedIndex, photos.length - 1);
   const photo = photos[index];
@@ -74,25 +73,14 @@ export function PhotoViewer({
       <StatusBar style="light" />
       <Screen>
         <Header isCompact title={ownerLabel} subtitle={position} actions={actions} />
-        <View
-          className="flex-1 overflow-hidden bg-black"
-          onLayout={(event) => setBounds(event.nativeEvent.layout)}
-        >
-          <Gallery
-            // The gallery keeps its own index and zoom, which a deletion invalidates.
-            key={photos.length}
-            ref={galleryRef}
-            data={photos}
-            initialIndex={index}
-            windowSize={3}
-            gap={16}
-            maxScale={4}
-            tapOnEdgeToItem={false}
-            keyExtractor={({ id }) => id}
-            renderItem={(item) => <PhotoPage photo={item} bounds={bounds} />}
-            onIndexChange={setSelectedIndex}
-          />
-        </View>
+        <PhotoGallery
+          // The gallery keeps its own index and zoom, which a deletion invalidates.
+          key={photos.length}
+          galleryRef={galleryRef}
+          photos={photos}
+          initialIndex={index}
+          onIndexChange={setSelectedIndex}
+        />
         <View style={{ paddingBottom: bottom }}>
           <ContentColumn className="gap-3 py-3">
             <PhotoCaption
