@@ -1,7 +1,8 @@
-//! Requests to a facility whose lock another transaction holds.
+//! Requests that wait for a facility's lock or for a connection.
 
 use latchwalk_server::error::ApiError;
 use latchwalk_server::services::facility_transaction::FacilityTransaction;
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 
 use super::images::build_jpeg;
 use super::prelude::*;
@@ -142,4 +143,18 @@ async fn lock_blocks_no_write_to_another_facility(pool: PgPool) {
     let response = send_request_during_lock(&device, other_device.send_items(items)).await;
 
     assert_eq!(response.body["results"][0]["status"], "applied");
+}
+
+#[sqlx::test]
+async fn replay_holds_no_connection_while_it_waits_for_another(
+    pool_options: PgPoolOptions,
+    connect_options: PgConnectOptions,
+) {
+    let pool = pool_options
+        .max_connections(1)
+        .connect_lazy_with(connect_options);
+    let device = Device::start(pool).await;
+    let items = device.build_checks(device.start_walk().await.id, &["ok"]);
+
+    assert_eq!(device.replay_items(items).await, ["applied"]);
 }
