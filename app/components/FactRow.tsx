@@ -1,6 +1,8 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from './layoutHooks';
 import { Text } from './Text';
 
 export interface Fact {
@@ -8,12 +10,18 @@ export interface Fact {
   value: string;
 }
 
-/** Captioned values spread across a card; they wrap when they do not fit. */
+/** Captioned values spread across a card. They wrap where needed, and with large text form two columns. */
 export function FactRow({ facts }: { facts: Fact[] }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
       {facts.map(({ label, value }) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} className="max-w-full">
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}: ${value}`}
+          className={clsx('max-w-full', isLargeText && 'min-w-[47%]')}
+        >
           <Text variant="caption">{label}</Text>
           <Text variant="strong">{value}</Text>
         </View>

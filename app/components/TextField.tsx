@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { useColors } from '@/theme';
 
 import { FormField, type FormFieldProps } from './FormField';
+import { useIsLargeText } from './layoutHooks';
 
 interface TextFieldProps extends FormFieldProps, TextInputProps {
   ref?: Ref<TextInput>;
@@ -20,6 +21,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const colors = useColors();
+  const multilineHeight = useIsLargeText() ? 'max-h-48 min-h-36' : 'max-h-48 min-h-24';
   return (
     <FormField label={label} error={error} hint={hint}>
       <TextInput
@@ -31,7 +33,7 @@ export function TextField({
         textAlignVertical={multiline ? 'top' : 'center'}
         className={clsx(
           'rounded-field border-[1.5px] bg-inset p-3 text-[16px] text-foreground',
-          multiline ? 'max-h-48 min-h-24' : 'min-h-12',
+          multiline ? multilineHeight : 'min-h-12',
           error ? 'border-red-solid' : 'border-border focus:border-accent',
           className,
         )}

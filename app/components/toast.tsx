@@ -11,8 +11,7 @@ import { ContentColumn } from './ContentColumn';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-// A toast sits below the header, whose buttons stay reachable.
-const HEADER_HEIGHT = 68;
+const TOP_MARGIN = 10;
 const visibilityMs = { success: 2500, info: 4000, error: 6000 };
 
 /** Shows a message at the top of the screen and announces it. An open sheet or dialog dims it. */
@@ -26,7 +25,7 @@ interface ToastAppearance {
   icon: IconName;
 }
 
-/** Solid and only as wide as its text, so that it does not blend into a tinted banner below it. */
+/** Covers the header's title, but neither Back nor the banners and status cards below the header. */
 function ToastContent({
   backgroundColor,
   icon,
@@ -34,9 +33,9 @@ function ToastContent({
 }: ToastAppearance & { message: string }): ReactElement {
   const colors = useColors();
   return (
-    <ContentColumn>
+    <ContentColumn pointerEvents="box-none">
       <View
-        className="max-w-full flex-row items-center gap-2 self-center rounded-dialog px-4 py-2.5"
+        className="ml-[50px] min-h-[52px] flex-row items-center gap-2 rounded-card px-4 py-2"
         style={[shadows.raised, { backgroundColor: colors[backgroundColor] }]}
       >
         <Icon name={icon} color="on-solid" />
@@ -67,7 +66,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={toastConfig}
-      topOffset={top + HEADER_HEIGHT}
+      topOffset={top + TOP_MARGIN}
       animationConfig={{ type: 'timing', duration }}
     />
   );

@@ -7,6 +7,7 @@ const INPUT_STYLE = {
   padding: 14,
   border: '1px solid #9ca3af',
   borderRadius: 12,
+  colorScheme: 'light dark',
 };
 
 function Picker({

@@ -34,7 +34,8 @@ function addFontScaling(component: ForwardRefComponent): void {
   component.render = function ScaledText(props, ref) {
     const { allowFontScaling = true, maxFontSizeMultiplier, style } = props;
     const { fontScale } = useWindowDimensions();
-    if (!allowFontScaling || fontScale === 1) return render(props, ref);
+    const onLayout = props.adjustsFontSizeToFit ? shrinkTextToFit : props.onLayout;
+    if (!allowFontScaling || fontScale === 1) return render({ ...props, onLayout }, ref);
     const scale = Math.min(fontScale, maxFontSizeMultiplier ?? Infinity);
     const { fontSize = 16, lineHeight = fontSize * DEFAULT_LINE_HEIGHT_RATIO } =
       StyleSheet.flatten(style) ?? {};
@@ -42,7 +43,6 @@ function addFontScaling(component: ForwardRefComponent): void {
       fontSize: fontSize * scale,
       lineHeight: lineHeight * scale,
     };
-    const onLayout = props.adjustsFontSizeToFit ? shrinkTextToFit : props.onLayout;
     return render({ ...props, onLayout, style: [style, scaledStyle] }, ref);
   };
 }

@@ -64,7 +64,7 @@ describe('a completed walk of a facility in Chicago, opened from history', () =>
     await pressControl('Audit trail');
     await screen.findByText('Walk started');
 
-    expect(getLabels('listitem').map((label) => label.split(', Synced at')[0])).toEqual([
+    expect(getLabels('listitem').map((label) => label.split(', Synced ')[0])).toEqual([
       '8:05 AM, Walk started, All groups',
       '8:15 AM, Unit 102 checked, Issue',
       '8:25 AM, Note added to 102',

@@ -7,7 +7,9 @@ export function UnavailableHint({ reason }: { reason: string }): ReactElement {
   return (
     <View className="flex-row items-center justify-center gap-1.5">
       <Icon name="cloud-offline-outline" size={16} color="muted" />
-      <Text variant="secondary">{reason}</Text>
+      <Text variant="secondary" className="shrink">
+        {reason}
+      </Text>
     </View>
   );
 }

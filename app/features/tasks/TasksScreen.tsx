@@ -101,7 +101,6 @@ function DetailPane({ taskId }: { taskId: string | undefined }): ReactElement {
       <ScreenScroll>
         <EmptyState
           icon="checkbox-outline"
-          tone="gray"
           title="No task selected"
           message="A task's details, photos and notes show here."
         />

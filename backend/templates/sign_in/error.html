@@ -9,7 +9,7 @@
 <h1>Your organization's sign-in isn't answering</h1>
 <p>If this keeps happening, tell your administrator.</p>
 {% when ErrorCode::RateLimited %}
-<h1>Too many sign-in attempts</h1>
+<h1>Too many attempts</h1>
 <p>Wait a minute before you try again.</p>
 {% else %}
 <h1>We couldn't sign you in</h1>

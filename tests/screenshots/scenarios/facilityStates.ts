@@ -32,7 +32,7 @@ async function captureHomeStates(app: AppDriver): Promise<void> {
   await app.pressControl(new RegExp(`^${LONG_NAME}`));
   await app.waitForText('Connect once to download');
   await app.captureScreen('home-not-downloaded');
-  for (const tabName of ['Units', 'Tasks', 'History', 'Settings']) {
+  for (const tabName of ['Units', 'History', 'Settings']) {
     await app.pressControl(tabName);
     await app.captureScreen(`${tabName.toLowerCase()}-not-downloaded`);
   }

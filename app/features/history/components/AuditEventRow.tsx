@@ -32,7 +32,7 @@ export const AuditEventRow = memo(function AuditEventRow({
     event.userId !== walk.userId && event.userName,
     showsSyncTime &&
       hasSyncDelay(event.deviceAt, event.at) &&
-      `Synced at ${formatTimestamp(event.at, timezone, event.deviceAt)}`,
+      `Synced ${formatTimestamp(event.at, timezone, event.deviceAt)}`,
   ].filter(Boolean);
   return (
     <View accessible role="listitem" aria-label={[time, title, ...details].join(', ')}>

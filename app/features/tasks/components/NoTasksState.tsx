@@ -19,8 +19,7 @@ export function NoTasksState({
     return (
       <EmptyState
         icon="search-outline"
-        tone="gray"
-        title="No tasks match"
+        title="No matching tasks"
         message="Try another unit or due date."
       >
         <Button label="Clear filters" variant="neutral" onPress={onClearFilters} />
