@@ -28,6 +28,8 @@ module.exports = {
   // Each worker runs a backend, and they share PostgreSQL's default of 100 connections.
   maxWorkers: 3,
   testTimeout: 120_000,
+  // A worker otherwise grows to 2 GB over the test files that it runs.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       ...sharedConfig,
