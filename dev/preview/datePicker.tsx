@@ -8,6 +8,7 @@ const INPUT_STYLE = {
   border: '1px solid #9ca3af',
   borderRadius: 12,
   colorScheme: 'light dark',
+  color: 'FieldText',
 };
 
 function Picker({

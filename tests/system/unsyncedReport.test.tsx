@@ -60,7 +60,7 @@ describe('a walk completed offline', () => {
 
     app.setOffline(false);
 
-    expect(await screen.findByText('Available once the walk is sent')).toBeOnTheScreen();
+    expect(await screen.findByText('Walk not sent yet')).toBeOnTheScreen();
   });
 
   it('can be downloaded after reconnecting', async () => {

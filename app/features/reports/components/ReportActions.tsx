@@ -15,7 +15,7 @@ import { EmailReportSheet } from './EmailReportSheet';
 const UNSYNCED_REASONS: Record<SyncState, string | null> = {
   synced: null,
   pending: 'Needs connection',
-  failed: 'Available once the walk is sent',
+  failed: 'Walk not sent yet',
 };
 
 interface ReportActionsProps {
