@@ -1,3 +1,4 @@
+import { simulateOutage } from '../apiFaults';
 import type { AppDriver } from '../AppDriver';
 import type { Scenario } from '../runScenario';
 
@@ -26,8 +27,7 @@ async function captureSlowFms(app: AppDriver) {
 }
 
 async function captureServerError(app: AppDriver) {
-  const outage = { status: 503, json: { error: { code: 'unavailable', message: 'simulated' } } };
-  await app.page.route('**/overlock', (route) => route.fulfill(outage));
+  await simulateOutage(app, '**/overlock');
   await app.pressControl(/Hide$/);
   await app.pressControl('Overlock unit 104');
   await app.pressControl('Overlock');

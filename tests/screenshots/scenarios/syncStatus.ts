@@ -1,3 +1,4 @@
+import { simulateOutage } from '../apiFaults';
 import type { AppDriver } from '../AppDriver';
 import { replayFromOtherDevice } from '../otherDevice';
 import type { Scenario } from '../runScenario';
@@ -31,8 +32,7 @@ async function captureFailures(app: AppDriver): Promise<void> {
   const [walk] = await app.stack.query('SELECT id FROM walks');
   await replayFromOtherDevice(app.stack, { kind: 'walk.complete', payload: { walkId: walk?.id } });
   await app.stack.query('UPDATE users SET can_tasks = false');
-  const outage = { status: 503, json: { error: { code: 'unavailable', message: 'simulated' } } };
-  await app.page.route('**/outbox/replay', (route) => route.fulfill(outage));
+  await simulateOutage(app, '**/outbox/replay');
   await app.setOffline(false);
   await app.waitForText('Waiting for the server');
   await app.captureScreen('sync-server-down');

@@ -1,5 +1,5 @@
 import type { AppDriver } from '../AppDriver';
-import { rejectEveryItem } from '../rejectEveryItem';
+import { rejectEveryItem } from '../apiFaults';
 import type { Scenario } from '../runScenario';
 
 async function completeWalk(app: AppDriver): Promise<void> {

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns';
 
 import { buildWalkComplete, buildWalkStart } from '../../support/operations';
 import { replayFromOtherDevice } from '../otherDevice';
-import { rejectEveryItem } from '../rejectEveryItem';
+import { rejectEveryItem } from '../apiFaults';
 import type { Scenario } from '../runScenario';
 
 const USER = { login: 'limited', facilityCode: 'harbor-road' };

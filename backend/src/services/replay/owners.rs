@@ -4,7 +4,7 @@ use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
 use super::batch::Batch;
-use super::references::{self, UserWalks};
+use super::references;
 use crate::error::{ApiError, ApiResult};
 use crate::models::{AuditAction, AuditDetails, ErrorCode, Owner, Permission};
 use crate::services::audit::NewAuditEvent;
@@ -14,9 +14,7 @@ use crate::services::audit::NewAuditEvent;
 pub async fn authorize_addition(batch: &mut Batch, owner: Owner) -> ApiResult<()> {
     match owner {
         Owner::UnitCheck { walk_id, unit_id } => {
-            UserWalks::load(batch, &[walk_id])
-                .await?
-                .require_open_walk(walk_id)?;
+            references::require_open_walk(batch, walk_id).await?;
             batch.facility_units.require_unit(unit_id)
         }
         Owner::Task { task_id } => references::require_task(batch, task_id).await.map(drop),

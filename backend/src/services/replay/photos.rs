@@ -5,7 +5,7 @@ use chrono::{DateTime, Utc};
 
 use super::batch::Batch;
 use super::owners;
-use super::references::{UserWalks, require_same_record, require_task};
+use super::references::{require_open_walk, require_same_record, require_task};
 use crate::error::{ApiError, ApiResult};
 use crate::models::{AuditAction, ErrorCode, Owner, PhotoAdd, PhotoDelete, TaskState};
 
@@ -125,10 +125,7 @@ pub async fn delete_photo(
 /// `owner` is the stored one. Its walk must be the user's and open, or its task open.
 async fn authorize_deletion(batch: &mut Batch, owner: Owner) -> ApiResult<()> {
     match owner {
-        Owner::UnitCheck { walk_id, .. } => UserWalks::load(batch, &[walk_id])
-            .await?
-            .require_open_walk(walk_id)
-            .map(drop),
+        Owner::UnitCheck { walk_id, .. } => require_open_walk(batch, walk_id).await,
         Owner::Task { task_id } => match require_task(batch, task_id).await? {
             TaskState::Open => Ok(()),
             TaskState::Complete => Err(ApiError::new(

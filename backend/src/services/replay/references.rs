@@ -58,6 +58,11 @@ impl UserWalks {
     }
 }
 
+pub async fn require_open_walk(batch: &mut Batch, walk_id: Uuid) -> ApiResult<()> {
+    let walks = UserWalks::load(batch, &[walk_id]).await?;
+    walks.require_open_walk(walk_id).map(drop)
+}
+
 /// Also requires the tasks permission.
 pub async fn require_task(batch: &mut Batch, task_id: Uuid) -> ApiResult<TaskState> {
     batch.access.require_permission(Permission::Tasks)?;

@@ -78,15 +78,19 @@ async fn second_connection_cannot_take_over_a_facility_code(pool: PgPool) {
     assert_eq!(fixture.app.query_strings(CONNECTION_IDS).await, ["main"]);
 }
 
-#[sqlx::test]
-async fn facility_of_a_removed_connection_moves_to_the_one_that_lists_it(pool: PgPool) {
-    let fixture = FmsFixture::start(pool).await;
+async fn rediscover_after_connection_removal(fixture: &FmsFixture) {
     fixture
         .app
         .execute_sql("UPDATE facilities SET fms_connection_id = 'removed'")
         .await;
+    rediscover_facility(fixture, &fixture.fms, json!({})).await;
+}
 
-    rediscover_facility(&fixture, &fixture.fms, json!({})).await;
+#[sqlx::test]
+async fn facility_of_a_removed_connection_moves_to_the_one_that_lists_it(pool: PgPool) {
+    let fixture = FmsFixture::start(pool).await;
+
+    rediscover_after_connection_removal(&fixture).await;
 
     assert_eq!(fixture.app.query_strings(CONNECTION_IDS).await, ["main"]);
 }
@@ -94,11 +98,7 @@ async fn facility_of_a_removed_connection_moves_to_the_one_that_lists_it(pool: P
 #[sqlx::test]
 async fn moved_facility_accepts_older_records_from_its_new_connection(pool: PgPool) {
     let fixture = FmsFixture::start(pool).await;
-    fixture
-        .app
-        .execute_sql("UPDATE facilities SET fms_connection_id = 'removed'")
-        .await;
-    rediscover_facility(&fixture, &fixture.fms, json!({})).await;
+    rediscover_after_connection_removal(&fixture).await;
     let fields = json!({ "number": "101A", "updated_at": "2026-06-01T00:00:00Z" });
 
     fixture.poll_units(&[build_unit("101", fields)]).await;

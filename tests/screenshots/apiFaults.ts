@@ -9,3 +9,9 @@ export async function rejectEveryItem({ page }: AppDriver, code: string): Promis
     return route.fulfill({ json: { facilityVersion: 0, results } });
   });
 }
+
+/** Answers every later request that matches `urlPattern` with 503. */
+export async function simulateOutage({ page }: AppDriver, urlPattern: string): Promise<void> {
+  const error = { code: 'unavailable', message: 'simulated' };
+  await page.route(urlPattern, (route) => route.fulfill({ status: 503, json: { error } }));
+}
